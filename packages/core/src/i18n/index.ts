@@ -1,0 +1,58 @@
+import { createInstance } from 'i18next';
+
+import account from './en/account.json';
+import assistant from './en/assistant.json';
+import binder from './en/binder.json';
+import common from './en/common.json';
+import documents from './en/documents.json';
+import emergency from './en/emergency.json';
+import exporting from './en/exporting.json';
+import insurance from './en/insurance.json';
+import journal from './en/journal.json';
+import medications from './en/medications.json';
+import print from './en/print.json';
+import records from './en/records.json';
+import shell from './en/shell.json';
+import subscription from './en/subscription.json';
+import sync from './en/sync.json';
+import visits from './en/visits.json';
+
+// The catalogue lives in core because screens and printed pages use the same words.
+const english = {
+  account,
+  assistant,
+  binder,
+  common,
+  documents,
+  emergency,
+  exporting,
+  insurance,
+  journal,
+  medications,
+  print,
+  records,
+  shell,
+  subscription,
+  sync,
+  visits,
+};
+
+export type Catalogue = typeof english;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Catalogue };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: english } },
+  initAsync: false,
+  // React and the print templates escape at the point of output.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.t;

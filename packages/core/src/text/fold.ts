@@ -1,0 +1,23 @@
+// Latin, Hebrew and Arabic marks. Marks of other scripts change the letter, so they stay.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f]/g;
+// eslint-disable-next-line no-control-regex -- SQLite ends text at a NUL
+const SPACES = /[\s\u0000-\u001f]+/g;
+const PLAIN_FORMS: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
+
+/** The form in which text is compared: no case, no accents, straight quotes, single spaces. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(/[ßøłđæœıς]/g, (letter) => PLAIN_FORMS[letter] ?? letter)
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(SPACES, ' ')
+    .trim();
+}
+
+/** A record matches a search when it holds every one of these words. */
+export function searchWords(query: string): string[] {
+  return fold(query).split(' ').filter(Boolean);
+}
