@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { root } from './run';
+
+const neverBuiltFrom = new Set(['__tests__', 'generated', 'node_modules']);
+
+export function filesUnder(path: string): string[] {
+  if (!existsSync(path)) return [];
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .filter((name) => !neverBuiltFrom.has(name))
+    .sort()
+    .flatMap((name) => filesUnder(join(path, name)));
+}
+
+interface Target {
+  output: string;
+  inputs: string[];
+  /** Settings that change the output. */
+  variant?: string;
+  build: () => Promise<void>;
+}
+
+/** Compares contents, because a checkout or a rebase changes the times of files that did not change. */
+export async function buildIfStale({ output, inputs, variant = '', build }: Target): Promise<void> {
+  const hash = createHash('sha1').update(variant);
+  for (const file of inputs.flatMap((input) => filesUnder(join(root, input)))) {
+    hash.update(file.slice(root.length)).update(readFileSync(file));
+  }
+  const fingerprint = hash.digest('hex');
+  const stamp = join(root, output, '.built-from');
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
+
+  console.log(`Building ${output}`);
+  rmSync(stamp, { force: true });
+  await build();
+  writeFileSync(stamp, fingerprint);
+}
