@@ -1,0 +1,8 @@
+import NetInfo from '@react-native-community/netinfo';
+
+/** Only a prompt to try again: the offline badge follows the app's own last call. */
+export function onNetworkChange(listener: () => void): () => void {
+  // Unless told before the first listener, netinfo tests the connection against Google.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(listener);
+}
