@@ -1,1 +1,3 @@
 export * from './calendar';
+export * from './age';
+export * from './zones';

@@ -1,0 +1,27 @@
+import { TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import type { CalendarDate, Instant } from './calendar';
+
+/** `HH:mm` on a 24-hour clock. */
+export type ClockTime = string;
+
+export function deviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** What the calendar and the clock on the wall say at a moment: in a zone, or where the device is. */
+export function wallTimeOf(moment: Instant, timeZone?: string): { date: CalendarDate; time: ClockTime } {
+  const there = timeZone ? new TZDate(moment, timeZone) : new Date(moment);
+  // A zone that this device does not know must not take a screen down.
+  const known = Number.isNaN(there.getTime()) ? new Date(moment) : there;
+  return { date: lightFormat(known, 'yyyy-MM-dd'), time: lightFormat(known, 'HH:mm') };
+}
+
+export function instantAt(date: CalendarDate, time: ClockTime, timeZone?: string): Instant {
+  const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = `${date}-${time}`.split(/[-:]/).map(Number);
+  const moment = timeZone
+    ? new TZDate(year, month - 1, day, hour, minute, timeZone)
+    : new Date(year, month - 1, day, hour, minute);
+  return new Date(moment.getTime()).toISOString();
+}
