@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import account from './en/account.json';
+import api from './en/api.json';
 import assistant from './en/assistant.json';
 import binder from './en/binder.json';
 import common from './en/common.json';
@@ -20,6 +21,7 @@ import visits from './en/visits.json';
 // The catalogue lives in core because screens and printed pages use the same words.
 const english = {
   account,
+  api,
   assistant,
   binder,
   common,
