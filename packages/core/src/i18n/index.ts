@@ -14,6 +14,7 @@ import medications from './en/medications.json';
 import print from './en/print.json';
 import records from './en/records.json';
 import shell from './en/shell.json';
+import store from './en/store.json';
 import subscription from './en/subscription.json';
 import sync from './en/sync.json';
 import visits from './en/visits.json';
@@ -34,6 +35,7 @@ const english = {
   print,
   records,
   shell,
+  store,
   subscription,
   sync,
   visits,

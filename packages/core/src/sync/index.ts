@@ -1,1 +1,3 @@
+export * from './engine';
 export * from './merge';
+export type { SessionEnd, SyncOutcome, SyncStatus } from './status';

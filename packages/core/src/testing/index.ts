@@ -1,0 +1,2 @@
+export * from './sqlJs';
+export * from './testStore';
