@@ -1,0 +1,78 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, column, space } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+
+interface FrameProps {
+  header?: ReactNode;
+  /** Stays in view under the header: a search box, filter chips, a banner. */
+  pinned?: ReactNode;
+  /** Stays in view at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** The round add button. */
+  add?: { label: string; onPress: () => unknown };
+  /** White, as forms are. */
+  plain?: boolean;
+}
+
+/** A screen whose content does its own scrolling. */
+export function Frame({ header, pinned, footer, add, plain, children }: FrameProps & { children: ReactNode }): ReactElement {
+  const { bottom, left, right } = useSafeAreaInsets();
+  const isOverTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, plain && styles.plain]}>
+      {header}
+      <View style={[styles.fill, { paddingLeft: left, paddingRight: right, paddingBottom: isOverTabBar ? 0 : bottom }]}>
+        {!!pinned && <View style={styles.pinned}>{pinned}</View>}
+        <View style={styles.fill}>
+          {children}
+          {add && (
+            <View style={styles.addLane}>
+              <IconButton look="floating" icon="plus" {...add} />
+            </View>
+          )}
+        </View>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A scrolling column of cards. */
+export function Screen({ children, scrollRef, ...frame }: FrameProps & { children?: ReactNode; scrollRef?: Ref<ScrollView> }): ReactElement {
+  return (
+    <Frame {...frame}>
+      <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={[styles.content, frame.plain && styles.roomy, frame.add && styles.clearOfAdd]}>
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+/** A column of cards too long to draw at once. */
+export function ListScreen<Item>({ header, pinned, footer, add, ...list }: FrameProps & FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
+  return (
+    <Frame {...{ header, pinned, footer, add }}>
+      <FlatList {...scrolling} initialNumToRender={8} maxToRenderPerBatch={6} windowSize={7} contentContainerStyle={[styles.content, add && styles.clearOfAdd]} {...list} />
+    </Frame>
+  );
+}
+
+// A keyboard user can only scroll what can take focus.
+const scrolling = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 } as const;
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.page },
+  plain: { backgroundColor: colors.card },
+  fill: { flex: 1 },
+  pinned: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  content: { ...column, gap: space.md, padding: space.lg, paddingBottom: space.section },
+  roomy: { gap: space.xl },
+  clearOfAdd: { paddingBottom: 96 },
+  addLane: { ...column, position: 'absolute', bottom: space.lg, alignItems: 'flex-end', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,85 @@
+import { t } from '@care-binder/core/i18n';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { HeaderBar } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useLeave } from '@/hooks/useLeave';
+import { toast } from '@/stores/toast';
+
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface FormScreenProps<Values extends FieldValues> {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Values>;
+  /** Answers whether it worked. If not, the form stays as it is. */
+  onSave: (values: Values) => Promise<boolean>;
+  saveLabel?: string;
+  /** Where to go after saving, if not back. */
+  afterSave?: () => void;
+  /** Given, it adds "Save and add another", and is called after that save. */
+  onAnother?: () => void;
+  /** Given, it adds a delete button, and answers whether the thing is gone. */
+  onDelete?: () => Promise<boolean>;
+  /** Unsaved work that the form's fields do not hold. */
+  hasOtherWork?: boolean;
+  children: ReactNode;
+}
+
+/** Cancel, title and Save over a column of fields. Leaving with changes asks first. */
+export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactElement {
+  const { title, subtitle, form, onSave, saveLabel = t('common.save'), afterSave, onAnother, onDelete, hasOtherWork = false, children } = props;
+  const { isDirty } = useFormState({ control: form.control });
+  const leave = useLeave();
+  const liftGuard = useLeaveGuard(isDirty || hasOtherWork);
+  const isBusy = useRef(false);
+
+  /** Further taps do nothing while it runs, or once it has worked. */
+  async function finish(work: () => Promise<boolean>, next: () => void): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    let worked = false;
+    try {
+      worked = await work();
+    } finally {
+      isBusy.current = worked;
+    }
+    if (!worked) return;
+    liftGuard();
+    next();
+  }
+
+  async function submit(): Promise<boolean> {
+    let isSaved = false;
+    await form.handleSubmit(
+      async (values) => void (isSaved = await onSave(values)),
+      () => toast(t('common.form.check')),
+    )();
+    return isSaved;
+  }
+
+  const header = (
+    <HeaderBar>
+      <Button compact meaning="link" label={t('common.cancel')} onPress={leave} />
+      <Stack grow gap="none">
+        <Text variant="title" level={1} centered>{title}</Text>
+        {!!subtitle && <Text variant="caption" centered>{subtitle}</Text>}
+      </Stack>
+      <Button compact label={saveLabel} onPress={() => finish(submit, afterSave ?? leave)} />
+    </HeaderBar>
+  );
+  const footer = onAnother && <Button compact meaning="secondary" icon="plus" label={t('common.form.saveAndAdd')} onPress={() => finish(submit, onAnother)} />;
+
+  return (
+    <FormProvider {...form}>
+      <Screen plain header={header} footer={footer}>
+        {children}
+        {onDelete && <Button meaning="destructive" icon="trash-2" label={t('common.delete')} onPress={() => finish(onDelete, leave)} />}
+      </Screen>
+    </FormProvider>
+  );
+}

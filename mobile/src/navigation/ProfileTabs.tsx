@@ -1,0 +1,35 @@
+import { t } from '@care-binder/core/i18n';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createElement, type ReactElement } from 'react';
+
+import { CrashGuard } from '@/components/CrashGuard';
+import { useRecord } from '@/hooks/useBinder';
+import { MissingRecord } from '@/screens/records/MissingRecord';
+
+import { allAreas } from './areas';
+import { TAB_ICONS, TabBar } from './TabBar';
+import type { ScreenProps, TabName, TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function ProfileTabs({ route }: ScreenProps<'Profile'>): ReactElement {
+  const { profileId } = route.params;
+  const profile = useRecord('profile', profileId);
+  if (profile.data === null) return <MissingRecord kind="profile" query={profile} />;
+
+  // The key drops every tab's state when the child changes, so that nothing of a sibling's stays on screen.
+  return (
+    <Tabs.Navigator key={profileId} backBehavior="none" tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}>
+      {(Object.keys(TAB_ICONS) as TabName[]).map((name) => {
+        const screen = allAreas().find(({ tabs }) => tabs?.[name])?.tabs?.[name];
+        return (
+          screen && (
+            <Tabs.Screen key={name} name={name} options={{ title: t(`common.tabs.${name}`) }}>
+              {() => createElement(screen(), { profileId })}
+            </Tabs.Screen>
+          )
+        );
+      })}
+    </Tabs.Navigator>
+  );
+}

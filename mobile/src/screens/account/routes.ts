@@ -1,0 +1,5 @@
+import type { Area } from '@/navigation/area';
+
+export type AccountParams = object;
+
+export const accountArea: Area<AccountParams> = { routes: {} };

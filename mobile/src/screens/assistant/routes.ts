@@ -1,0 +1,5 @@
+import type { Area } from '@/navigation/area';
+
+export type AssistantParams = object;
+
+export const assistantArea: Area<AssistantParams> = { routes: {} };

@@ -1,0 +1,5 @@
+import type { Area } from '@/navigation/area';
+
+export type BinderParams = object;
+
+export const binderArea: Area<BinderParams> = { routes: {} };

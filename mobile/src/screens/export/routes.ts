@@ -1,0 +1,5 @@
+import type { Area } from '@/navigation/area';
+
+export type ExportParams = object;
+
+export const exportArea: Area<ExportParams> = { routes: {} };

@@ -1,0 +1,5 @@
+import type { Area } from '@/navigation/area';
+
+export type InsuranceParams = object;
+
+export const insuranceArea: Area<InsuranceParams> = { routes: {} };

@@ -1,0 +1,5 @@
+import type { Area } from '@/navigation/area';
+
+export type JournalParams = object;
+
+export const journalArea: Area<JournalParams> = { routes: {} };

@@ -1,0 +1,57 @@
+import { formatAge, formatLongDate, joinParts } from '@care-binder/core/format';
+import { t } from '@care-binder/core/i18n';
+import { allergyStanding } from '@care-binder/core/profiles';
+import type { BinderRecord } from '@care-binder/core/records';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Inline } from '@/components/Stack';
+import { space } from '@/constants/theme';
+import { useRecords } from '@/hooks/useBinder';
+import { useRecordLinks } from '@/hooks/useRecordLinks';
+import { useToday } from '@/stores/clock';
+import { useSyncStatus } from '@/stores/syncStatus';
+
+import { ProfileAvatar } from './ProfileAvatar';
+
+export function ProfileCard({ profile }: { profile: BinderRecord<'profile'> }): ReactElement {
+  const { id: profileId, data: { name, dateOfBirth } } = profile;
+  const navigation = useNavigation();
+  const { edit } = useRecordLinks();
+  const today = useToday();
+  return (
+    <Card flush>
+      <Row title={name} subtitle={joinParts(formatAge(dateOfBirth, today), formatLongDate(dateOfBirth))} leading={<ProfileAvatar profile={profile} size={56} />} onPress={() => navigation.navigate('Profile', { profileId })}>
+        <AllergyCount profile={profile} />
+      </Row>
+      <Inline wrap style={styles.actions}>
+        <Button compact meaning="emergency" icon="alert-octagon" label={t('common.tabs.Emergency')} spokenLabel={t('binder.profiles.emergencyFor', { name })} onPress={() => navigation.navigate('EmergencySummary', { profileId })} />
+        <Button compact meaning="link" icon="edit-2" label={t('common.edit')} spokenLabel={t('binder.profiles.editNamed', { name })} onPress={() => edit(profile)} />
+      </Inline>
+    </Card>
+  );
+}
+
+function AllergyCount({ profile }: { profile: BinderRecord<'profile'> }): ReactElement | null {
+  const { data: allergies, isError } = useRecords(profile.id, 'allergy');
+  const hasArrived = useSyncStatus(({ emergencyReady }) => emergencyReady);
+  if (isError || !hasArrived) return <Badge tone="attention" label={t('binder.allergies.notLoaded')} />;
+  if (!allergies) return null;
+
+  const count = allergies.records.length + allergies.unreadable;
+  const standing = allergyStanding(profile.data, count);
+  if (standing !== 'listed') return <Badge tone={standing === 'none' ? 'quiet' : 'attention'} label={t(`binder.allergies.${standing}`)} />;
+
+  const severe = allergies.records.filter(({ data }) => data.severity === 'severe').length;
+  const label = joinParts(t('binder.allergies.count', { count }), severe > 0 && t('binder.allergies.severeCount', { count: severe }));
+  return <Badge tone={severe > 0 ? 'emergency' : 'info'} icon="alert-triangle" label={label} />;
+}
+
+const styles = StyleSheet.create({
+  actions: { justifyContent: 'space-between', paddingHorizontal: space.lg, paddingBottom: space.lg, paddingTop: space.xs },
+});

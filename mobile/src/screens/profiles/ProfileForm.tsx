@@ -1,0 +1,57 @@
+import { calendarDateOf } from '@care-binder/core/dates';
+import { t } from '@care-binder/core/i18n';
+import { withWeightDated } from '@care-binder/core/profiles';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { SectionLabel } from '@/components/Card';
+import { fieldsOf } from '@/forms/RecordField';
+import { RecordForm, type KindFormProps } from '@/forms/RecordForm';
+import type { ScreenProps } from '@/navigation/types';
+
+const Field = fieldsOf('profile');
+const BLOOD_TYPES = ['O+', 'A+', 'B+', 'AB+', 'O-', 'A-', 'B-', 'AB-'];
+
+function Basics(): ReactElement {
+  return (
+    <>
+      <Field name="name" autoCapitalize="words" />
+      <Field name="dateOfBirth" />
+      <Field name="weightKg" />
+    </>
+  );
+}
+
+/** Asks for little, since the set-up that follows asks for the rest. */
+export function NewProfileScreen({ navigation }: ScreenProps<'NewProfile'>): ReactElement {
+  return (
+    <RecordForm
+      kind="profile"
+      profileId=""
+      carryOver={false}
+      complete={(entered) => withWeightDated(entered, undefined, calendarDateOf(new Date()))}
+      afterSave={(profileId) => navigation.reset({ routes: [{ name: 'Profiles' }, { name: 'Profile', params: { profileId } }, { name: 'Setup', params: { profileId } }] })}
+    >
+      <Basics />
+    </RecordForm>
+  );
+}
+
+export function ProfileForm(props: KindFormProps<'profile'>): ReactElement {
+  const { profileId, record } = props;
+  const navigation = useNavigation();
+  return (
+    <RecordForm {...props} deletable={false} complete={(entered) => withWeightDated(entered, record?.data, calendarDateOf(new Date()))}>
+      <Basics />
+      <Field name="weighedOn" hint={t('binder.profile.weighedOnHint')} />
+      <Field name="bloodType" autoCapitalize="characters" suggestions={BLOOD_TYPES} />
+      <SectionLabel>{t('binder.profile.forResponders')}</SectionLabel>
+      <Field name="baseline" hint={t('binder.profile.baselineHint')} />
+      <Field name="avoid" hint={t('binder.profile.avoidHint')} />
+      <Field name="communication" hint={t('binder.profile.communicationHint')} />
+      <Field name="preferredHospital" remember autoCapitalize="words" />
+      <Button meaning="destructive" icon="trash-2" label={t('binder.profile.delete')} onPress={() => navigation.navigate('DeleteProfile', { profileId })} />
+    </RecordForm>
+  );
+}
