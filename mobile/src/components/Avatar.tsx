@@ -19,7 +19,12 @@ export function Avatar({ id, name, size, children }: AvatarProps): ReactElement 
   const backgroundColor = avatarColors[parseInt(id.slice(0, 6), 16) % avatarColors.length];
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
-      <Text color="onAction" weight="800" allowFontScaling={false} style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
+      <Text
+        color="onAction"
+        weight="800"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
+      >
         {initials}
       </Text>
       {!!children && <View style={StyleSheet.absoluteFill}>{children}</View>}

@@ -29,7 +29,16 @@ const looks: Record<Meaning, { ink: Color; fill: string; pressed: string; edge?:
   link: { ink: 'action', fill: 'transparent', pressed: colors.tint },
 };
 
-export function Button({ label, spokenLabel, onPress, meaning = 'primary', icon, compact, busy, disabled }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  spokenLabel,
+  onPress,
+  meaning = 'primary',
+  icon,
+  compact,
+  busy,
+  disabled,
+}: ButtonProps): ReactElement {
   const { ink, fill, pressed: pressedFill, edge } = looks[meaning];
   return (
     <Pressable
@@ -47,7 +56,11 @@ export function Button({ label, spokenLabel, onPress, meaning = 'primary', icon,
         { backgroundColor: pressed ? pressedFill : fill, borderColor: edge ?? 'transparent' },
       ]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} size={18} color={ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={ink} />
+      )}
       <Text variant={compact ? 'label' : 'title'} color={ink} centered style={styles.label}>
         {label}
       </Text>

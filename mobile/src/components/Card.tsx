@@ -43,7 +43,13 @@ export function Group({ label, children }: { label?: string; children: ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.card, borderRadius: radius.card, borderWidth: 1, borderColor: colors.hairline, overflow: 'hidden' },
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    overflow: 'hidden',
+  },
   padded: { padding: space.lg, gap: space.md },
   label: { marginTop: space.sm, marginHorizontal: space.xs },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },

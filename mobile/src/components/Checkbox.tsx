@@ -23,10 +23,20 @@ export function Checkbox({ label, hint, checked, onChange }: CheckboxProps): Rea
     },
   };
   return (
-    <Pressable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} {...spaceBar} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
-      <View style={[styles.box, checked && styles.checked]}>{checked && <Icon name="check" size={18} color="onAction" />}</View>
+    <Pressable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      {...spaceBar}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={[styles.box, checked && styles.checked]}>
+        {checked && <Icon name="check" size={18} color="onAction" />}
+      </View>
       <View style={styles.words}>
-        <Text variant="title" weight="600">{label}</Text>
+        <Text variant="title" weight="600">
+          {label}
+        </Text>
         {!!hint && <Text variant="caption">{hint}</Text>}
       </View>
     </Pressable>
@@ -36,7 +46,16 @@ export function Checkbox({ label, hint, checked, onChange }: CheckboxProps): Rea
 const styles = StyleSheet.create({
   row: { minHeight: TAP_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.small },
   pressed: { backgroundColor: colors.tint },
-  box: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: 7, borderWidth: 2, borderColor: colors.fieldEdge, backgroundColor: colors.card },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.fieldEdge,
+    backgroundColor: colors.card,
+  },
   checked: { borderColor: colors.action, backgroundColor: colors.action },
   words: { flex: 1 },
 });

@@ -32,7 +32,15 @@ export function Chip({ label, spokenLabel, chosen, onPress }: ChipProps): ReactE
 /** A sideways row of filter chips, as wide as the screen. */
 export function ChipBar({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <ScrollView horizontal role="radiogroup" aria-label={label} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bar} contentContainerStyle={styles.barContent}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
       {children}
     </ScrollView>
   );

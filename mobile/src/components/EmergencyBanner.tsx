@@ -17,12 +17,25 @@ export function EmergencyBanner(): ReactElement {
       <Text variant="title" weight="800" color="emergency" style={styles.words}>
         {t('common.callEmergency')}
       </Text>
-      <Button compact meaning="emergency" icon="phone" label={t('common.callNumber', { number })} onPress={() => dial({ phone: number })} />
+      <Button
+        compact
+        meaning="emergency"
+        icon="phone"
+        label={t('common.callNumber', { number })}
+        onPress={() => dial({ phone: number })}
+      />
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: space.sm, paddingLeft: space.md, borderRadius: radius.field, borderWidth: 1.5, borderColor: colors.emergency, backgroundColor: colors.emergencyGround },
+  banner: {
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1.5,
+    borderColor: colors.emergency,
+    backgroundColor: colors.emergencyGround,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

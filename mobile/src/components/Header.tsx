@@ -47,7 +47,15 @@ export function Header({ title, subtitle, isRoot, children }: HeaderProps): Reac
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  content: { ...column, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  content: {
+    ...column,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
   titles: { flex: 1 },
   rootTitles: { paddingLeft: space.sm },
 });

@@ -22,7 +22,12 @@ export function IconButton({ icon, label, onPress, look = 'plain', disabled }: I
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.plain, styles[look], pressed && (floats ? styles.floatingPressed : styles.pressed), disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.plain,
+        styles[look],
+        pressed && (floats ? styles.floatingPressed : styles.pressed),
+        disabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} size={floats ? 26 : 22} color={floats ? 'onAction' : 'action'} />
     </Pressable>
@@ -30,7 +35,13 @@ export function IconButton({ icon, label, onPress, look = 'plain', disabled }: I
 }
 
 const styles = StyleSheet.create({
-  plain: { width: TAP_SIZE, height: TAP_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  plain: {
+    width: TAP_SIZE,
+    height: TAP_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   tinted: { backgroundColor: colors.tint },
   floating: { width: 56, height: 56, backgroundColor: colors.action, boxShadow: '0 4px 12px rgba(15, 34, 42, 0.28)' },
   pressed: { backgroundColor: colors.hairline },

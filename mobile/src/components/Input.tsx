@@ -21,7 +21,16 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** The bare text box. Forms use the fields in `forms/`, which add the label and the error. */
-export function Input({ label, invalid, icon, trailing, lines = 3, onFocus, onBlur, ...rest }: InputProps): ReactElement {
+export function Input({
+  label,
+  invalid,
+  icon,
+  trailing,
+  lines = 3,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   const typeface = useTypeface('400');
   return (
@@ -48,14 +57,43 @@ export function Input({ label, invalid, icon, trailing, lines = 3, onFocus, onBl
 }
 
 export function SearchInput(props: InputProps & { value: string; onChangeText: (text: string) => void }): ReactElement {
-  const clear = props.value !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />;
-  return <Input icon="search" role="searchbox" placeholder={props.label} autoCapitalize="none" autoCorrect={false} enterKeyHint="search" trailing={clear} {...props} />;
+  const clear = props.value !== '' && (
+    <IconButton icon="x" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+  );
+  return (
+    <Input
+      icon="search"
+      role="searchbox"
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={clear}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card, borderRadius: radius.field, borderWidth: 1, borderColor: colors.fieldEdge },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.card,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.fieldEdge,
+  },
   withIcon: { paddingLeft: space.md },
   focused: { borderColor: colors.action, boxShadow: `0 0 0 1.5px ${colors.action}` },
   invalid: { borderColor: colors.attention, backgroundColor: colors.attentionGround },
-  input: { flex: 1, minWidth: 0, minHeight: 52, padding: space.md, fontSize: 17, color: colors.title, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    padding: space.md,
+    fontSize: 17,
+    color: colors.title,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

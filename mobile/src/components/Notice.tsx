@@ -21,10 +21,19 @@ interface NoticeProps {
 export function Notice({ title, text, tone = 'attention', icon, announce, children }: NoticeProps): ReactElement {
   const { ink, ground } = tones[tone];
   return (
-    <Inline gap="md" role={announce ? 'alert' : undefined} aria-live={announce ? 'polite' : undefined} style={[styles.notice, { backgroundColor: ground }]}>
+    <Inline
+      gap="md"
+      role={announce ? 'alert' : undefined}
+      aria-live={announce ? 'polite' : undefined}
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
       <Icon name={icon ?? (tone === 'info' ? 'info' : 'alert-circle')} size={22} color={ink} />
       <Stack grow gap="xs">
-        {!!title && <Text variant="title" color={ink}>{title}</Text>}
+        {!!title && (
+          <Text variant="title" color={ink}>
+            {title}
+          </Text>
+        )}
         {!!text && <Text color={ink}>{text}</Text>}
         {!!children && <Inline wrap>{children}</Inline>}
       </Stack>

@@ -6,7 +6,14 @@ import { colors, radius } from '@/constants/theme';
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const percent = Math.round(fraction * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.done, { width: `${percent}%` }]} />
     </View>
   );

@@ -20,7 +20,16 @@ export interface RowProps {
   onPress?: () => unknown;
 }
 
-export function Row({ title, subtitle, icon, tone = 'info', leading, trailing, children, onPress }: RowProps): ReactElement {
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone = 'info',
+  leading,
+  trailing,
+  children,
+  onPress,
+}: RowProps): ReactElement {
   const content = (
     <>
       {leading}
@@ -40,7 +49,11 @@ export function Row({ title, subtitle, icon, tone = 'info', leading, trailing, c
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => [styles.main, pressed && styles.pressed]}>
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+        >
           {content}
         </Pressable>
       ) : (
@@ -53,7 +66,15 @@ export function Row({ title, subtitle, icon, tone = 'info', leading, trailing, c
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 14 },
+  main: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+  },
   pressed: { backgroundColor: colors.tint },
   disc: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   words: { flex: 1, gap: 2 },

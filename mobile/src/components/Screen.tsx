@@ -20,7 +20,14 @@ interface FrameProps {
 }
 
 /** A screen whose content does its own scrolling. */
-export function Frame({ header, pinned, footer, add, plain, children }: FrameProps & { children: ReactNode }): ReactElement {
+export function Frame({
+  header,
+  pinned,
+  footer,
+  add,
+  plain,
+  children,
+}: FrameProps & { children: ReactNode }): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
   const isOverTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
@@ -43,10 +50,18 @@ export function Frame({ header, pinned, footer, add, plain, children }: FramePro
 }
 
 /** A scrolling column of cards. */
-export function Screen({ children, scrollRef, ...frame }: FrameProps & { children?: ReactNode; scrollRef?: Ref<ScrollView> }): ReactElement {
+export function Screen({
+  children,
+  scrollRef,
+  ...frame
+}: FrameProps & { children?: ReactNode; scrollRef?: Ref<ScrollView> }): ReactElement {
   return (
     <Frame {...frame}>
-      <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={[styles.content, frame.plain && styles.roomy, frame.add && styles.clearOfAdd]}>
+      <ScrollView
+        ref={scrollRef}
+        {...scrolling}
+        contentContainerStyle={[styles.content, frame.plain && styles.roomy, frame.add && styles.clearOfAdd]}
+      >
         {children}
       </ScrollView>
     </Frame>
@@ -54,10 +69,23 @@ export function Screen({ children, scrollRef, ...frame }: FrameProps & { childre
 }
 
 /** A column of cards too long to draw at once. */
-export function ListScreen<Item>({ header, pinned, footer, add, ...list }: FrameProps & FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
+export function ListScreen<Item>({
+  header,
+  pinned,
+  footer,
+  add,
+  ...list
+}: FrameProps & FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
   return (
     <Frame {...{ header, pinned, footer, add }}>
-      <FlatList {...scrolling} initialNumToRender={8} maxToRenderPerBatch={6} windowSize={7} contentContainerStyle={[styles.content, add && styles.clearOfAdd]} {...list} />
+      <FlatList
+        {...scrolling}
+        initialNumToRender={8}
+        maxToRenderPerBatch={6}
+        windowSize={7}
+        contentContainerStyle={[styles.content, add && styles.clearOfAdd]}
+        {...list}
+      />
     </Frame>
   );
 }
@@ -73,6 +101,13 @@ const styles = StyleSheet.create({
   content: { ...column, gap: space.md, padding: space.lg, paddingBottom: space.section },
   roomy: { gap: space.xl },
   clearOfAdd: { paddingBottom: 96 },
-  addLane: { ...column, position: 'absolute', bottom: space.lg, alignItems: 'flex-end', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  addLane: {
+    ...column,
+    position: 'absolute',
+    bottom: space.lg,
+    alignItems: 'flex-end',
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
   footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

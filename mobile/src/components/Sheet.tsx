@@ -21,7 +21,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.outside, { minHeight: top + space.xxl }]} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={[styles.outside, { minHeight: top + space.xxl }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <Inline style={styles.top}>
             <Text variant="largeTitle" level={2} style={styles.title}>
@@ -41,7 +45,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   outside: { flex: 1 },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center', backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
   top: { paddingLeft: space.xl, paddingRight: space.sm, paddingTop: space.md },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.xl, paddingTop: space.sm },

@@ -25,4 +25,7 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
 });
 
-const gaps = StyleSheet.create({ none: {}, ...Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])) }) as Record<keyof typeof space | 'none', { gap?: number }>;
+const gaps = StyleSheet.create({
+  none: {},
+  ...Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+}) as Record<keyof typeof space | 'none', { gap?: number }>;

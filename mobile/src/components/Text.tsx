@@ -18,11 +18,18 @@ export function Text({ variant = 'body', color, weight, centered, level, style, 
   const typeface = useTypeface(weight ?? defaults.weight);
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
-    <NativeText {...heading} {...rest} style={[sizes[variant], typeface, inks[color ?? defaults.color], centered && styles.centered, style]} />
+    <NativeText
+      {...heading}
+      {...rest}
+      style={[sizes[variant], typeface, inks[color ?? defaults.color], centered && styles.centered, style]}
+    />
   );
 }
 
-function stylesFor<Name extends string, Token>(tokens: Record<Name, Token>, toStyle: (token: Token, name: string) => TextStyle): Record<Name, TextStyle> {
+function stylesFor<Name extends string, Token>(
+  tokens: Record<Name, Token>,
+  toStyle: (token: Token, name: string) => TextStyle,
+): Record<Name, TextStyle> {
   const entries = Object.entries<Token>(tokens).map(([name, token]) => [name, toStyle(token, name)]);
   return StyleSheet.create(Object.fromEntries(entries));
 }

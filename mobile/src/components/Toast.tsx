@@ -17,7 +17,10 @@ export function Toast(): ReactElement {
 
   useEffect(() => {
     if (!current) return;
-    const timer = setTimeout(dismissToast, current.action ? READING_MS.withAction : READING_MS.base + current.text.length * READING_MS.perCharacter);
+    const timer = setTimeout(
+      dismissToast,
+      current.action ? READING_MS.withAction : READING_MS.base + current.text.length * READING_MS.perCharacter,
+    );
     return () => clearTimeout(timer);
   }, [current]);
 

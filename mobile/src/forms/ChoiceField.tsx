@@ -11,7 +11,10 @@ interface ChoiceFieldProps extends FieldProps {
 }
 
 export function ChoiceField({ name, choices, ...frame }: ChoiceFieldProps): ReactElement {
-  const { field, fieldState: { error } } = useController({ name });
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ name });
   return (
     <FieldFrame {...frame} error={error?.message}>
       <Inline wrap role="radiogroup" aria-label={frame.label}>

@@ -26,14 +26,35 @@ export function echoDate(date: CalendarDate): string {
 }
 
 /** A date can be typed, which is quickest for a birthday, or picked from the calendar. */
-export function DateInput({ date, ...input }: InputProps & { date: CalendarDate | null; onChangeText: (text: string) => void }): ReactElement {
+export function DateInput({
+  date,
+  ...input
+}: InputProps & { date: CalendarDate | null; onChangeText: (text: string) => void }): ReactElement {
   const today = useToday();
-  const picker = <DatePicker label={t('common.form.pickDate')} value={date ?? today} onPick={(day) => input.onChangeText(formatDate(day))} />;
-  return <Input placeholder={t(`common.input.dateForm.${deviceOrder()}`)} keyboardType="numbers-and-punctuation" autoCorrect={false} trailing={picker} {...input} />;
+  const picker = (
+    <DatePicker
+      label={t('common.form.pickDate')}
+      value={date ?? today}
+      onPick={(day) => input.onChangeText(formatDate(day))}
+    />
+  );
+  return (
+    <Input
+      placeholder={t(`common.input.dateForm.${deviceOrder()}`)}
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      trailing={picker}
+      {...input}
+    />
+  );
 }
 
 export function DateField({ name, ...frame }: FieldProps): ReactElement {
-  const { value, error, typed, type, ref } = useTypedField<CalendarDate>(name, (date) => (date ? formatDate(date) : ''), unlessBlank(readTypedDate));
+  const { value, error, typed, type, ref } = useTypedField<CalendarDate>(
+    name,
+    (date) => (date ? formatDate(date) : ''),
+    unlessBlank(readTypedDate),
+  );
   return (
     <FieldFrame {...frame} error={error} echo={value ? echoDate(value) : undefined}>
       <DateInput ref={ref} label={frame.label} date={value} value={typed} invalid={!!error} onChangeText={type} />

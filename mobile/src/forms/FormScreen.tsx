@@ -32,7 +32,18 @@ interface FormScreenProps<Values extends FieldValues> {
 
 /** Cancel, title and Save over a column of fields. Leaving with changes asks first. */
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactElement {
-  const { title, subtitle, form, onSave, saveLabel = t('common.save'), afterSave, onAnother, onDelete, hasOtherWork = false, children } = props;
+  const {
+    title,
+    subtitle,
+    form,
+    onSave,
+    saveLabel = t('common.save'),
+    afterSave,
+    onAnother,
+    onDelete,
+    hasOtherWork = false,
+    children,
+  } = props;
   const { isDirty } = useFormState({ control: form.control });
   const leave = useLeave();
   const liftGuard = useLeaveGuard(isDirty || hasOtherWork);
@@ -66,19 +77,40 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
     <HeaderBar>
       <Button compact meaning="link" label={t('common.cancel')} onPress={leave} />
       <Stack grow gap="none">
-        <Text variant="title" level={1} centered>{title}</Text>
-        {!!subtitle && <Text variant="caption" centered>{subtitle}</Text>}
+        <Text variant="title" level={1} centered>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" centered>
+            {subtitle}
+          </Text>
+        )}
       </Stack>
       <Button compact label={saveLabel} onPress={() => finish(submit, afterSave ?? leave)} />
     </HeaderBar>
   );
-  const footer = onAnother && <Button compact meaning="secondary" icon="plus" label={t('common.form.saveAndAdd')} onPress={() => finish(submit, onAnother)} />;
+  const footer = onAnother && (
+    <Button
+      compact
+      meaning="secondary"
+      icon="plus"
+      label={t('common.form.saveAndAdd')}
+      onPress={() => finish(submit, onAnother)}
+    />
+  );
 
   return (
     <FormProvider {...form}>
       <Screen plain header={header} footer={footer}>
         {children}
-        {onDelete && <Button meaning="destructive" icon="trash-2" label={t('common.delete')} onPress={() => finish(onDelete, leave)} />}
+        {onDelete && (
+          <Button
+            meaning="destructive"
+            icon="trash-2"
+            label={t('common.delete')}
+            onPress={() => finish(onDelete, leave)}
+          />
+        )}
       </Screen>
     </FormProvider>
   );

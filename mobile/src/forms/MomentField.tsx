@@ -32,9 +32,14 @@ function read(typed: Typed, timeZone?: string): Reading<Instant> | null {
 
 /** A date and a time, on the clocks of `timeZone` or of the device. */
 export function MomentField({ name, timeZone, ...frame }: FieldProps & { timeZone?: string }): ReactElement {
-  const { value, error, typed, type, ref } = useTypedField<Instant, Typed>(name, (moment) => show(moment, timeZone), (text) => read(text, timeZone));
+  const { value, error, typed, type, ref } = useTypedField<Instant, Typed>(
+    name,
+    (moment) => show(moment, timeZone),
+    (text) => read(text, timeZone),
+  );
   const date = value && wallTimeOf(value, timeZone).date;
-  const partLabel = (part: 'date' | 'time'): string => t('common.form.part', { label: frame.label, part: t(`common.form.${part}`) });
+  const partLabel = (part: 'date' | 'time'): string =>
+    t('common.form.part', { label: frame.label, part: t(`common.form.${part}`) });
 
   // Choosing another zone keeps the time on the clock: 10:00 is still 10:00.
   const zoneShown = useRef(timeZone);
@@ -45,13 +50,32 @@ export function MomentField({ name, timeZone, ...frame }: FieldProps & { timeZon
   }, [timeZone]);
 
   return (
-    <FieldFrame {...frame} error={error} echo={value && date ? `${echoDate(date)}, ${formatTime(value, timeZone)}` : undefined}>
+    <FieldFrame
+      {...frame}
+      error={error}
+      echo={value && date ? `${echoDate(date)}, ${formatTime(value, timeZone)}` : undefined}
+    >
       <Inline wrap>
         <View style={styles.date}>
-          <DateInput ref={ref} label={partLabel('date')} date={date} value={typed.date} invalid={!!error} onChangeText={(text) => type({ ...typed, date: text })} />
+          <DateInput
+            ref={ref}
+            label={partLabel('date')}
+            date={date}
+            value={typed.date}
+            invalid={!!error}
+            onChangeText={(text) => type({ ...typed, date: text })}
+          />
         </View>
         <View style={styles.time}>
-          <Input label={partLabel('time')} placeholder={t('common.form.time')} keyboardType="numbers-and-punctuation" autoCorrect={false} value={typed.time} invalid={!!error} onChangeText={(text) => type({ ...typed, time: text })} />
+          <Input
+            label={partLabel('time')}
+            placeholder={t('common.form.time')}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            value={typed.time}
+            invalid={!!error}
+            onChangeText={(text) => type({ ...typed, time: text })}
+          />
         </View>
       </Inline>
     </FieldFrame>

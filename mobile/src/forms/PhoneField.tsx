@@ -24,10 +24,26 @@ export function PhoneField({ name, ...frame }: FieldProps): ReactElement {
     return number.phone;
   }
 
-  const { value, error, typed, type, ref } = useTypedField<string>(name, (phone) => (phone ? format({ phone }) : ''), unlessBlank(read));
+  const { value, error, typed, type, ref } = useTypedField<string>(
+    name,
+    (phone) => (phone ? format({ phone }) : ''),
+    unlessBlank(read),
+  );
   return (
-    <FieldFrame {...frame} error={error} echo={value ? format({ phone: value, extension: extension.value }) : undefined}>
-      <Input ref={ref} label={frame.label} inputMode="tel" autoComplete="off" value={typed} invalid={!!error} onChangeText={type} />
+    <FieldFrame
+      {...frame}
+      error={error}
+      echo={value ? format({ phone: value, extension: extension.value }) : undefined}
+    >
+      <Input
+        ref={ref}
+        label={frame.label}
+        inputMode="tel"
+        autoComplete="off"
+        value={typed}
+        invalid={!!error}
+        onChangeText={type}
+      />
     </FieldFrame>
   );
 }

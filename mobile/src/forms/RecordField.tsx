@@ -27,8 +27,16 @@ export interface RecordFieldProps<K extends Kind> extends Omit<Partial<TextField
 export function fieldsOf<K extends Kind>(kind: K): (props: RecordFieldProps<K>) => ReactElement {
   return function RecordField({ name, remember = false, timeZone, suggestions = [], ...overrides }) {
     const { type, optional, choices = [] }: Field = definitionOf(kind).fields[name];
-    const { data: typedBefore = [] } = useBinderQuery([kind], ['typedBefore', kind, name], () => binder.typedBefore(kind, name), { enabled: remember });
-    const offered = [...typedBefore, ...suggestions.filter((one) => !typedBefore.some((typed) => fold(typed) === fold(one)))];
+    const { data: typedBefore = [] } = useBinderQuery(
+      [kind],
+      ['typedBefore', kind, name],
+      () => binder.typedBefore(kind, name),
+      { enabled: remember },
+    );
+    const offered = [
+      ...typedBefore,
+      ...suggestions.filter((one) => !typedBefore.some((typed) => fold(typed) === fold(one))),
+    ];
     const props = { name, label: fieldLabel(kind, name), optional, ...overrides };
 
     switch (type) {
@@ -37,7 +45,13 @@ export function fieldsOf<K extends Kind>(kind: K): (props: RecordFieldProps<K>) 
       case 'instant':
         return <MomentField {...props} timeZone={timeZone} />;
       case 'choice':
-        return <ChoiceField {...props} optional={false} choices={choices.map((value) => ({ value, label: choiceLabel(value) }))} />;
+        return (
+          <ChoiceField
+            {...props}
+            optional={false}
+            choices={choices.map((value) => ({ value, label: choiceLabel(value) }))}
+          />
+        );
       case 'flag':
         return <FlagField {...props} />;
       case 'number':
@@ -50,7 +64,15 @@ export function fieldsOf<K extends Kind>(kind: K): (props: RecordFieldProps<K>) 
         return <TagsField {...props} suggestions={offered} />;
       default:
         // A keyboard that corrects a drug's name into another word would rewrite the record.
-        return <TextField multiline={type === 'paragraph'} autoCorrect={false} autoComplete="off" suggestions={offered} {...props} />;
+        return (
+          <TextField
+            multiline={type === 'paragraph'}
+            autoCorrect={false}
+            autoComplete="off"
+            suggestions={offered}
+            {...props}
+          />
+        );
     }
   };
 }

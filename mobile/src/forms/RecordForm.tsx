@@ -1,7 +1,17 @@
 import { calendarDateOf } from '@care-binder/core/dates';
 import { kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
-import { create, problemsOf, titleOf, update, type BinderRecord, type Change, type Kind, type Problems, type RecordData } from '@care-binder/core/records';
+import {
+  create,
+  problemsOf,
+  titleOf,
+  update,
+  type BinderRecord,
+  type Change,
+  type Kind,
+  type Problems,
+  type RecordData,
+} from '@care-binder/core/records';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -42,7 +52,9 @@ interface RecordFormProps<K extends Kind> extends KindFormProps<K> {
 /** Adds or edits one record. An edit writes only the fields that were changed. */
 export function RecordForm<K extends Kind>(props: RecordFormProps<K>): ReactElement {
   const { kind, record, preset, carryOver } = props;
-  const [round, setRound] = useState<{ id: string; carried?: Partial<RecordData<K>> }>(() => ({ id: record?.id ?? newId() }));
+  const [round, setRound] = useState<{ id: string; carried?: Partial<RecordData<K>> }>(() => ({
+    id: record?.id ?? newId(),
+  }));
 
   function startAnother(saved: RecordData<K>): void {
     toast(t('common.saved', { kind: titleOf({ kind, data: saved }) }));
@@ -50,11 +62,34 @@ export function RecordForm<K extends Kind>(props: RecordFormProps<K>): ReactElem
   }
 
   const onAnother = record || carryOver === false ? undefined : startAnother;
-  return <OneRecordForm key={round.id} {...props} id={round.id} preset={{ ...preset, ...round.carried } as typeof preset} onAnother={onAnother} />;
+  return (
+    <OneRecordForm
+      key={round.id}
+      {...props}
+      id={round.id}
+      preset={{ ...preset, ...round.carried } as typeof preset}
+      onAnother={onAnother}
+    />
+  );
 }
 
-function OneRecordForm<K extends Kind>(props: RecordFormProps<K> & { id: string; onAnother?: (saved: RecordData<K>) => void }): ReactElement {
-  const { kind, id, record, preset, title, complete, check, alongside, afterSave, onAnother, deletable = true, children } = props;
+function OneRecordForm<K extends Kind>(
+  props: RecordFormProps<K> & { id: string; onAnother?: (saved: RecordData<K>) => void },
+): ReactElement {
+  const {
+    kind,
+    id,
+    record,
+    preset,
+    title,
+    complete,
+    check,
+    alongside,
+    afterSave,
+    onAnother,
+    deletable = true,
+    children,
+  } = props;
   const profileId = kind === 'profile' ? id : props.profileId;
   const { data: profile } = useRecord('profile', props.profileId);
   const [defaultValues] = useState(() => toFormValues(kind, record?.data ?? preset ?? {}));
@@ -66,13 +101,19 @@ function OneRecordForm<K extends Kind>(props: RecordFormProps<K> & { id: string;
 
   const form = useForm({
     defaultValues,
-    resolver: resolverOf<FormValues>((values) => ({ ...check?.(dataOf(values)), ...problemsOf(kind, dataOf(values), calendarDateOf(new Date())) })),
+    resolver: resolverOf<FormValues>((values) => ({
+      ...check?.(dataOf(values)),
+      ...problemsOf(kind, dataOf(values), calendarDateOf(new Date())),
+    })),
   });
 
   function write(values: FormValues): Promise<boolean> {
     const data = dataOf(values);
-    if (record && Object.keys(changedFields(defaultValues, values)).length === 0) return save(alongside?.(record.data, id) ?? []);
-    const change = record ? update(record, changedFields(toData(defaultValues), data) as Partial<RecordData<K>>) : create(kind, id, profileId, data);
+    if (record && Object.keys(changedFields(defaultValues, values)).length === 0)
+      return save(alongside?.(record.data, id) ?? []);
+    const change = record
+      ? update(record, changedFields(toData(defaultValues), data) as Partial<RecordData<K>>)
+      : create(kind, id, profileId, data);
     return save([change, ...(alongside?.(data, id) ?? [])]);
   }
 

@@ -17,16 +17,27 @@ function readTags(text: string): string[] | null {
   return tags.length > 0 ? tags : null;
 }
 
-export function TagsField({ name, suggestions = [], ...frame }: FieldProps & { suggestions?: readonly string[] }): ReactElement {
+export function TagsField({
+  name,
+  suggestions = [],
+  ...frame
+}: FieldProps & { suggestions?: readonly string[] }): ReactElement {
   const { value, error, typed, type, ref } = useTypedField<string[]>(name, (tags) => tags?.join(', ') ?? '', readTags);
   const chosen = value ?? [];
-  const offered = suggestions.filter((tag) => !chosen.some((one) => fold(one) === fold(tag))).slice(0, MOST_SUGGESTIONS);
+  const offered = suggestions
+    .filter((tag) => !chosen.some((one) => fold(one) === fold(tag)))
+    .slice(0, MOST_SUGGESTIONS);
   return (
     <FieldFrame hint={t('common.form.tagsHint')} {...frame} error={error}>
       <Input ref={ref} label={frame.label} autoCapitalize="none" value={typed} invalid={!!error} onChangeText={type} />
       <Inline wrap gap="xs">
         {offered.map((suggestion) => (
-          <Chip key={suggestion} label={suggestion} spokenLabel={t('common.form.use', { suggestion })} onPress={() => type([...chosen, suggestion].join(', '))} />
+          <Chip
+            key={suggestion}
+            label={suggestion}
+            spokenLabel={t('common.form.use', { suggestion })}
+            onPress={() => type([...chosen, suggestion].join(', '))}
+          />
         ))}
       </Inline>
     </FieldFrame>

@@ -15,12 +15,24 @@ export interface TextFieldProps extends FieldProps, InputProps {
   suggestions?: readonly string[];
 }
 
-export function TextField({ name, hint, optional, suggestions = [], onChangeText, ...input }: TextFieldProps): ReactElement {
-  const { field: { ref, value, onChange }, fieldState: { error } } = useController({ name });
+export function TextField({
+  name,
+  hint,
+  optional,
+  suggestions = [],
+  onChangeText,
+  ...input
+}: TextFieldProps): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ name });
   const text: string = value ?? '';
   const typed = fold(text);
   // They do not come and go with focus, which would move the form under a finger.
-  const offered = suggestions.some((one) => fold(one) === typed) ? [] : suggestions.filter((one) => fold(one).includes(typed)).slice(0, MOST_SUGGESTIONS);
+  const offered = suggestions.some((one) => fold(one) === typed)
+    ? []
+    : suggestions.filter((one) => fold(one).includes(typed)).slice(0, MOST_SUGGESTIONS);
 
   function change(next: string): void {
     onChange(next);
@@ -33,7 +45,12 @@ export function TextField({ name, hint, optional, suggestions = [], onChangeText
       {offered.length > 0 && (
         <Inline wrap gap="xs">
           {offered.map((suggestion) => (
-            <Chip key={suggestion} label={suggestion} spokenLabel={t('common.form.use', { suggestion })} onPress={() => change(suggestion)} />
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              spokenLabel={t('common.form.use', { suggestion })}
+              onPress={() => change(suggestion)}
+            />
           ))}
         </Inline>
       )}

@@ -38,7 +38,14 @@ export function WeightField({ name, ...frame }: FieldProps): ReactElement {
     <FieldFrame {...frame} error={error} echo={value && !error ? formatWeight(value) : undefined}>
       <Inline>
         <Stack grow>
-          <Input ref={ref} label={frame.label} inputMode="decimal" value={typed.text} invalid={!!error} onChangeText={enter} />
+          <Input
+            ref={ref}
+            label={frame.label}
+            inputMode="decimal"
+            value={typed.text}
+            invalid={!!error}
+            onChangeText={enter}
+          />
         </Stack>
         <Inline gap="xs" role="radiogroup" aria-label={t('common.form.unit')}>
           {UNITS.map((each) => (

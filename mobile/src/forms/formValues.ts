@@ -1,15 +1,15 @@
-import { definitionOf, type Kind } from '@care-binder/core/records';
+import { definitionOf, type Field, type FieldType, type Kind } from '@care-binder/core/records';
 
 /** An empty field is null here, since the form library reads `undefined` as "use the default". */
 export type FormValues = Record<string, unknown>;
 
 export function toFormValues(kind: Kind, data: object): FormValues {
-  const blanks = Object.entries(definitionOf(kind).fields).map(([name, { type }]) => [name, blankOf(type)]);
+  const blanks = Object.entries<Field>(definitionOf(kind).fields).map(([name, { type }]) => [name, blankOf(type)]);
   const filled = Object.entries(data).filter(([, value]) => value !== undefined);
   return Object.fromEntries([...blanks, ...filled]);
 }
 
-function blankOf(type: string): unknown {
+function blankOf(type: FieldType): unknown {
   if (type === 'flag') return false;
   return type === 'line' || type === 'paragraph' ? '' : null;
 }
@@ -26,7 +26,12 @@ export function toData(values: FormValues): Record<string, unknown> {
 }
 
 /** The fields that differ, with `undefined` for one that was cleared. */
-export function changedFields(before: Record<string, unknown>, after: Record<string, unknown>): Record<string, unknown> {
-  const names = Object.keys({ ...before, ...after }).filter((name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]));
+export function changedFields(
+  before: Record<string, unknown>,
+  after: Record<string, unknown>,
+): Record<string, unknown> {
+  const names = Object.keys({ ...before, ...after }).filter(
+    (name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]),
+  );
   return Object.fromEntries(names.map((name) => [name, after[name]]));
 }

@@ -20,7 +20,10 @@ export function useTypedField<Value, Typed = string>(
   show: (value: Value | null) => Typed,
   read: (typed: Typed) => Reading<Value> | null,
 ): TypedField<Value, Typed> {
-  const { field: { ref, value: held = null, onChange }, fieldState: { error } } = useController({ name });
+  const {
+    field: { ref, value: held = null, onChange },
+    fieldState: { error },
+  } = useController({ name });
   const value: Value | null = isUnreadable(held) ? null : held;
   const [last, setLast] = useState<{ typed: Typed; readAs: string }>();
 
@@ -30,7 +33,13 @@ export function useTypedField<Value, Typed = string>(
     onChange(reading);
   }
 
-  return { value, error: error?.message, typed: last?.readAs === JSON.stringify(held) ? last.typed : show(value), type, ref };
+  return {
+    value,
+    error: error?.message,
+    typed: last?.readAs === JSON.stringify(held) ? last.typed : show(value),
+    type,
+    ref,
+  };
 }
 
 /** Blank text is no value, not a fault. */

@@ -19,7 +19,8 @@ export const queryClient = new QueryClient({
 
 export function refreshQueriesOnChange(): () => void {
   return onBinderChange((changed) => {
-    const predicate = ({ meta }: Query): boolean => !!meta && (changed === 'all' || meta.kinds === 'all' || meta.kinds.some((kind) => changed.has(kind)));
+    const predicate = ({ meta }: Query): boolean =>
+      !!meta && (changed === 'all' || meta.kinds === 'all' || meta.kinds.some((kind) => changed.has(kind)));
     // A cached answer would show for a moment before its refetch, and a form would start from it.
     queryClient.removeQueries({ predicate, type: 'inactive' });
     void queryClient.cancelQueries({ predicate }).then(() => queryClient.invalidateQueries({ predicate }));

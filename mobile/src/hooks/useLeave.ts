@@ -9,6 +9,8 @@ export function useLeave(): () => void {
     if (navigation.canGoBack()) return navigation.goBack();
     const stack = navigation.getParent() ?? navigation;
     const [home = ''] = stack.getState()?.routeNames ?? [];
-    stack.dispatch(profileId && home === 'Profiles' ? StackActions.replace('Profile', { profileId }) : StackActions.replace(home));
+    stack.dispatch(
+      profileId && home === 'Profiles' ? StackActions.replace('Profile', { profileId }) : StackActions.replace(home),
+    );
   }, [navigation, profileId]);
 }

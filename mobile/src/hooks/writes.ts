@@ -18,12 +18,20 @@ export async function save(changes: readonly Change[]): Promise<boolean> {
   }
 }
 
-export async function saveWithUndo(changes: readonly Change[], undo: readonly Change[], message: string): Promise<boolean> {
+export async function saveWithUndo(
+  changes: readonly Change[],
+  undo: readonly Change[],
+  message: string,
+): Promise<boolean> {
   const isSaved = await save(changes);
   if (isSaved) toast(message, { label: t('common.undo'), run: () => void save(undo) });
   return isSaved;
 }
 
 export function deleteWithUndo(record: BinderRecord): Promise<boolean> {
-  return saveWithUndo([remove(record)], [replace(record)], t('common.deleted', { kind: kindLabel(record.kind, 'one') }));
+  return saveWithUndo(
+    [remove(record)],
+    [replace(record)],
+    t('common.deleted', { kind: kindLabel(record.kind, 'one') }),
+  );
 }

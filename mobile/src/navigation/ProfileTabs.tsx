@@ -19,7 +19,13 @@ export function ProfileTabs({ route }: ScreenProps<'Profile'>): ReactElement {
 
   // The key drops every tab's state when the child changes, so that nothing of a sibling's stays on screen.
   return (
-    <Tabs.Navigator key={profileId} backBehavior="none" tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}>
+    <Tabs.Navigator
+      key={profileId}
+      backBehavior="none"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+    >
       {(Object.keys(TAB_ICONS) as TabName[]).map((name) => {
         const screen = allAreas().find(({ tabs }) => tabs?.[name])?.tabs?.[name];
         return (

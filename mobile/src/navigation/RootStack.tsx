@@ -34,10 +34,20 @@ export function RootStack(): ReactElement {
   const routesOf = (wanted: Stage | 'always'): ReactElement[] =>
     allRoutes()
       .filter(([, route]) => (route.stage ?? 'signedIn') === wanted)
-      .map(([name, { screen, isForm }]) => <Stack.Screen key={name} name={name} getComponent={screen as () => ComponentType} options={isForm ? rising : undefined} />);
+      .map(([name, { screen, isForm }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={screen as () => ComponentType}
+          options={isForm ? rising : undefined}
+        />
+      ));
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }} screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+    >
       {routesOf(stage)}
       {stage === 'signedIn' && <Stack.Screen name="Profile" getComponent={() => ProfileTabs} />}
       {routesOf('always')}

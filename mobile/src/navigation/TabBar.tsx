@@ -28,11 +28,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const isEmergency = name === 'Emergency';
           const ink = isEmergency ? 'emergency' : isChosen ? 'action' : 'muted';
           return (
-            <Pressable key={name} role="tab" aria-selected={isChosen} onPress={() => navigation.navigate(name)} style={({ pressed }) => [styles.tab, pressed && styles.pressed]}>
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={isChosen}
+              onPress={() => navigation.navigate(name)}
+              style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            >
               <View style={[styles.pill, isChosen && (isEmergency ? styles.chosenEmergency : styles.chosen)]}>
                 <Icon name={TAB_ICONS[name]} size={22} color={ink} />
               </View>
-              <Text variant="caption" weight="700" color={ink} centered maxFontSizeMultiplier={1.3} style={styles.label}>
+              <Text
+                variant="caption"
+                weight="700"
+                color={ink}
+                centered
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
                 {t(`common.tabs.${name}`)}
               </Text>
             </Pressable>
@@ -46,7 +59,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
   tabs: { ...column, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', paddingVertical: space.xs },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   pressed: { backgroundColor: colors.page },
   pill: { paddingHorizontal: 14, paddingVertical: space.xs, borderRadius: radius.pill },
   chosen: { backgroundColor: colors.tint },

@@ -18,7 +18,20 @@ import type { RootParams } from './types';
 
 /** In the order of their cards on the Binder's first screen. */
 export function allAreas(): Area[] {
-  return [profilesArea, accountArea, documentsArea, medicationsArea, visitsArea, binderArea, emergencyArea, insuranceArea, journalArea, assistantArea, exportArea, recordsArea];
+  return [
+    profilesArea,
+    accountArea,
+    documentsArea,
+    medicationsArea,
+    visitsArea,
+    binderArea,
+    emergencyArea,
+    insuranceArea,
+    journalArea,
+    assistantArea,
+    exportArea,
+    recordsArea,
+  ];
 }
 
 export function allRoutes(): [keyof RootParams, Route<keyof RootParams>][] {

@@ -1,4 +1,3 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountParams } from '@/screens/account/routes';
@@ -17,7 +16,18 @@ import type { VisitsParams } from '@/screens/visits/routes';
 export type TabName = 'Binder' | 'Journal' | 'Emergency' | 'Documents' | 'Assistant';
 export type TabParams = Record<TabName, undefined>;
 
-type AllParams = { Profile: { profileId: string } & Partial<NavigatorScreenParams<TabParams>> } & AccountParams & AssistantParams & BinderParams & DocumentsParams & EmergencyParams & ExportParams & InsuranceParams & JournalParams & MedicationsParams & ProfilesParams & RecordsParams & VisitsParams;
+type AllParams = { Profile: { profileId: string; screen?: TabName } } & AccountParams &
+  AssistantParams &
+  BinderParams &
+  DocumentsParams &
+  EmergencyParams &
+  ExportParams &
+  InsuranceParams &
+  JournalParams &
+  MedicationsParams &
+  ProfilesParams &
+  RecordsParams &
+  VisitsParams;
 
 export type RootParams = { [Name in keyof AllParams]: AllParams[Name] };
 

@@ -12,9 +12,25 @@ export function DatePicker({ label, onPick }: DatePickerProps): ReactElement {
     <View>
       <IconButton icon="calendar" label={label} onPress={() => input.current?.showPicker()} />
       {/* Left empty, so that picking any day, today included, counts as a change. */}
-      <input ref={input} type="date" value="" tabIndex={-1} aria-hidden style={unseen} onChange={({ target }) => target.value && onPick(target.value)} />
+      <input
+        ref={input}
+        type="date"
+        value=""
+        tabIndex={-1}
+        aria-hidden
+        style={unseen}
+        onChange={({ target }) => target.value && onPick(target.value)}
+      />
     </View>
   );
 }
 
-const unseen: CSSProperties = { position: 'absolute', right: 0, bottom: 0, width: 1, height: 1, opacity: 0, pointerEvents: 'none' };
+const unseen: CSSProperties = {
+  position: 'absolute',
+  right: 0,
+  bottom: 0,
+  width: 1,
+  height: 1,
+  opacity: 0,
+  pointerEvents: 'none',
+};

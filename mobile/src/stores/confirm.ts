@@ -9,7 +9,9 @@ export interface Confirmation {
   destructive?: boolean;
 }
 
-export const useConfirmation = create<{ current?: Confirmation & { answer: (confirmed: boolean) => void } }>(() => ({}));
+export const useConfirmation = create<{ current?: Confirmation & { answer: (confirmed: boolean) => void } }>(
+  () => ({}),
+);
 
 /** Close any open sheet first: iOS presents one at a time. */
 export function confirm(confirmation: Confirmation): Promise<boolean> {

@@ -20,18 +20,40 @@ import { useSyncStatus } from '@/stores/syncStatus';
 import { ProfileAvatar } from './ProfileAvatar';
 
 export function ProfileCard({ profile }: { profile: BinderRecord<'profile'> }): ReactElement {
-  const { id: profileId, data: { name, dateOfBirth } } = profile;
+  const {
+    id: profileId,
+    data: { name, dateOfBirth },
+  } = profile;
   const navigation = useNavigation();
   const { edit } = useRecordLinks();
   const today = useToday();
   return (
     <Card flush>
-      <Row title={name} subtitle={joinParts(formatAge(dateOfBirth, today), formatLongDate(dateOfBirth))} leading={<ProfileAvatar profile={profile} size={56} />} onPress={() => navigation.navigate('Profile', { profileId })}>
+      <Row
+        title={name}
+        subtitle={joinParts(formatAge(dateOfBirth, today), formatLongDate(dateOfBirth))}
+        leading={<ProfileAvatar profile={profile} size={56} />}
+        onPress={() => navigation.navigate('Profile', { profileId })}
+      >
         <AllergyCount profile={profile} />
       </Row>
       <Inline wrap style={styles.actions}>
-        <Button compact meaning="emergency" icon="alert-octagon" label={t('common.tabs.Emergency')} spokenLabel={t('binder.profiles.emergencyFor', { name })} onPress={() => navigation.navigate('EmergencySummary', { profileId })} />
-        <Button compact meaning="link" icon="edit-2" label={t('common.edit')} spokenLabel={t('binder.profiles.editNamed', { name })} onPress={() => edit(profile)} />
+        <Button
+          compact
+          meaning="emergency"
+          icon="alert-octagon"
+          label={t('common.tabs.Emergency')}
+          spokenLabel={t('binder.profiles.emergencyFor', { name })}
+          onPress={() => navigation.navigate('EmergencySummary', { profileId })}
+        />
+        <Button
+          compact
+          meaning="link"
+          icon="edit-2"
+          label={t('common.edit')}
+          spokenLabel={t('binder.profiles.editNamed', { name })}
+          onPress={() => edit(profile)}
+        />
       </Inline>
     </Card>
   );
@@ -45,13 +67,22 @@ function AllergyCount({ profile }: { profile: BinderRecord<'profile'> }): ReactE
 
   const count = allergies.records.length + allergies.unreadable;
   const standing = allergyStanding(profile.data, count);
-  if (standing !== 'listed') return <Badge tone={standing === 'none' ? 'quiet' : 'attention'} label={t(`binder.allergies.${standing}`)} />;
+  if (standing !== 'listed')
+    return <Badge tone={standing === 'none' ? 'quiet' : 'attention'} label={t(`binder.allergies.${standing}`)} />;
 
   const severe = allergies.records.filter(({ data }) => data.severity === 'severe').length;
-  const label = joinParts(t('binder.allergies.count', { count }), severe > 0 && t('binder.allergies.severeCount', { count: severe }));
+  const label = joinParts(
+    t('binder.allergies.count', { count }),
+    severe > 0 && t('binder.allergies.severeCount', { count: severe }),
+  );
   return <Badge tone={severe > 0 ? 'emergency' : 'info'} icon="alert-triangle" label={label} />;
 }
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'space-between', paddingHorizontal: space.lg, paddingBottom: space.lg, paddingTop: space.xs },
+  actions: {
+    justifyContent: 'space-between',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.lg,
+    paddingTop: space.xs,
+  },
 });

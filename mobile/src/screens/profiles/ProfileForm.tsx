@@ -31,7 +31,15 @@ export function NewProfileScreen({ navigation }: ScreenProps<'NewProfile'>): Rea
       profileId=""
       carryOver={false}
       complete={(entered) => withWeightDated(entered, undefined, calendarDateOf(new Date()))}
-      afterSave={(profileId) => navigation.reset({ routes: [{ name: 'Profiles' }, { name: 'Profile', params: { profileId } }, { name: 'Setup', params: { profileId } }] })}
+      afterSave={(profileId) =>
+        navigation.reset({
+          routes: [
+            { name: 'Profiles' },
+            { name: 'Profile', params: { profileId } },
+            { name: 'Setup', params: { profileId } },
+          ],
+        })
+      }
     >
       <Basics />
     </RecordForm>
@@ -42,7 +50,11 @@ export function ProfileForm(props: KindFormProps<'profile'>): ReactElement {
   const { profileId, record } = props;
   const navigation = useNavigation();
   return (
-    <RecordForm {...props} deletable={false} complete={(entered) => withWeightDated(entered, record?.data, calendarDateOf(new Date()))}>
+    <RecordForm
+      {...props}
+      deletable={false}
+      complete={(entered) => withWeightDated(entered, record?.data, calendarDateOf(new Date()))}
+    >
       <Basics />
       <Field name="weighedOn" hint={t('binder.profile.weighedOnHint')} />
       <Field name="bloodType" autoCapitalize="characters" suggestions={BLOOD_TYPES} />
@@ -51,7 +63,12 @@ export function ProfileForm(props: KindFormProps<'profile'>): ReactElement {
       <Field name="avoid" hint={t('binder.profile.avoidHint')} />
       <Field name="communication" hint={t('binder.profile.communicationHint')} />
       <Field name="preferredHospital" remember autoCapitalize="words" />
-      <Button meaning="destructive" icon="trash-2" label={t('binder.profile.delete')} onPress={() => navigation.navigate('DeleteProfile', { profileId })} />
+      <Button
+        meaning="destructive"
+        icon="trash-2"
+        label={t('binder.profile.delete')}
+        onPress={() => navigation.navigate('DeleteProfile', { profileId })}
+      />
     </RecordForm>
   );
 }

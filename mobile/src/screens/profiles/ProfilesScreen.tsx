@@ -38,7 +38,11 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
       header={
         <Header isRoot title={t('common.appName')}>
           <SyncBadge />
-          <IconButton icon="settings" label={t('binder.profiles.settings')} onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            icon="settings"
+            label={t('binder.profiles.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </Header>
       }
     >

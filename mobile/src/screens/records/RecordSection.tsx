@@ -32,12 +32,21 @@ interface RecordSectionProps<K extends Kind> {
 }
 
 /** A whole kind as a list screen, with its add button and its empty state. */
-export function RecordSection<K extends Kind>({ profileId, kind, row, groups = (records) => [{ records }], intro, empty }: RecordSectionProps<K>): ReactElement {
+export function RecordSection<K extends Kind>({
+  profileId,
+  kind,
+  row,
+  groups = (records) => [{ records }],
+  intro,
+  empty,
+}: RecordSectionProps<K>): ReactElement {
   const query = useRecords(profileId, kind);
   const { add } = useRecordLinks();
   const isWhole = useSyncStatus(({ firstSyncDone }) => firstSyncDone) && query.data?.unreadable === 0;
   const records = query.data?.records ?? [];
-  const items = groups(records).flatMap((group) => group.records.map((record, index) => ({ record, label: index === 0 ? group.label : undefined })));
+  const items = groups(records).flatMap((group) =>
+    group.records.map((record, index) => ({ record, label: index === 0 ? group.label : undefined })),
+  );
   const addOne = { label: kindLabel(kind, 'add'), onPress: () => add(profileId, kind) };
   const isEmpty = isWhole && records.length === 0;
 
