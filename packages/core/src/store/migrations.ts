@@ -9,12 +9,14 @@ export const MIGRATIONS: readonly string[] = [
     state INTEGER NOT NULL,
     sort_key TEXT NOT NULL,
     facet TEXT NOT NULL,
+    marks TEXT NOT NULL,
     search_text TEXT NOT NULL,
     body TEXT NOT NULL
   );
   -- It holds the search text, so that a search reads this index in order and visits only the rows that match.
   CREATE INDEX records_in_order ON records (kind, state, profile_id, sort_key, id, search_text);
   CREATE INDEX records_by_facet ON records (kind, profile_id, facet, sort_key) WHERE facet <> '';
+  CREATE INDEX records_marked ON records (kind, profile_id, sort_key, marks) WHERE marks <> '';
 
   -- Counts are kept as records change, so that reading one costs the same in a binder of any size.
   CREATE TABLE tallies (

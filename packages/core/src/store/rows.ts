@@ -2,6 +2,7 @@ import { jsonOf } from '../api/errors';
 import type { SyncRecord } from '../api/sync';
 import { indexOf, isKnownKind, isReadable, type BinderRecord, type Kind } from '../records';
 import { touch, type Transaction } from './database';
+import { marksOf } from './marks';
 import { JSON_LIST, type SqlConnection } from './sql';
 
 /** The values of the `state` column. Only readable records are listed; unreadable ones are counted, and still sync. */
@@ -11,13 +12,13 @@ export interface BodyRow {
   body: string;
 }
 
-type Columns = [state: number, sortKey: string, facet: string, searchText: string];
+type Columns = [state: number, sortKey: string, facet: string, marks: string, searchText: string];
 
 function columnsOf({ kind, deleted, data }: SyncRecord): Columns {
-  if (deleted) return [STATE.deleted, '', '', ''];
-  if (!isKnownKind(kind) || !isReadable(kind, data)) return [STATE.unreadable, '', '', ''];
+  if (deleted) return [STATE.deleted, '', '', '', ''];
+  if (!isKnownKind(kind) || !isReadable(kind, data)) return [STATE.unreadable, '', '', '', ''];
   const { sortKey, facet, searchText } = indexOf(kind, data);
-  return [STATE.readable, sortKey, facet ?? '', searchText];
+  return [STATE.readable, sortKey, facet ?? '', marksOf(kind, data).join(''), searchText];
 }
 
 /** A damaged row is left out, and never stops the others from being read. */
@@ -49,12 +50,13 @@ export async function saveRecords(transaction: Transaction, records: readonly Sy
     JSON.stringify(record),
   ]);
   await transaction.sql.all(
-    `INSERT INTO records (id, kind, profile_id, state, sort_key, facet, search_text, body)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
+    `INSERT INTO records (id, kind, profile_id, state, sort_key, facet, marks, search_text, body)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7,
+       value ->> 8
      FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET (kind, profile_id, state, sort_key, facet, search_text, body) =
-       (excluded.kind, excluded.profile_id, excluded.state, excluded.sort_key, excluded.facet, excluded.search_text,
-        excluded.body)`,
+     ON CONFLICT (id) DO UPDATE SET (kind, profile_id, state, sort_key, facet, marks, search_text, body) =
+       (excluded.kind, excluded.profile_id, excluded.state, excluded.sort_key, excluded.facet, excluded.marks,
+        excluded.search_text, excluded.body)`,
     [JSON.stringify(rows)],
   );
   touch(transaction, records);

@@ -1,6 +1,7 @@
 import { definitionOf, type Kind } from '../records';
 import { searchWords } from '../text';
 import type { RecordQuery } from './binder';
+import { marksOf } from './marks';
 import { STATE } from './rows';
 import type { SqlValue } from './sql';
 
@@ -50,16 +51,18 @@ function fieldsEqual(where: RecordQuery['where'] = {}): Fragment[] {
 /** `FROM ... WHERE ...` for the readable records that a query matches. */
 export function matching<K extends Kind>(profileId: string | null, kind: K, query: RecordQuery<K>): Fragment {
   const { facet, from, before, search = '', where } = query;
-  const byFacet = facet !== undefined && profileId !== null;
+  const marks = marksOf(kind, where ?? {});
+  const narrowest = marks.length > 0 ? 'records_marked' : facet === undefined ? 'records_in_order' : 'records_by_facet';
   return joined(
     [
       // The index is named because the planner has no statistics, and must choose alike in every SQLite release.
-      fragment(`FROM records INDEXED BY ${byFacet ? 'records_by_facet' : 'records_in_order'} WHERE kind = ?`, kind),
+      fragment(`FROM records INDEXED BY ${narrowest} WHERE kind = ?`, kind),
       fragment(`state = ${STATE.readable}`),
       ...inProfile(profileId),
       ...(facet === undefined ? [] : [fragment("facet <> '' AND facet = ?", facet)]),
       ...(from === undefined ? [] : [fragment('sort_key >= ?', from)]),
       ...(before === undefined ? [] : [fragment('sort_key < ?', before)]),
+      ...marks.map((mark) => fragment("marks <> '' AND instr(marks, ?)", mark)),
       ...holdsWords(search),
       ...fieldsEqual(where),
     ],

@@ -22,6 +22,7 @@ export async function sqlJsConnection(file?: Uint8Array): Promise<SqlJsConnectio
       statement.bind([...parameters]);
       const rows: Row[] = [];
       while (statement.step()) rows.push(statement.getAsObject() as Row);
+      statement.reset();
       return rows;
     },
     export() {

@@ -37,6 +37,20 @@ test('an absent flag counts as unticked', async () => {
   expect(await all('diagnosis', { where: { critical: false } })).toEqual([absent]);
 });
 
+test('records are found by what they link to', async () => {
+  const { binder, add, all } = await deviceWithProfile();
+  const visit = await add('visit', { provider: 'Dr Lee', startsAt: '2027-01-05T10:00:00Z' });
+  const ask = (fields) => add('question', { text: 'Why?', status: 'open', source: 'manual', ...fields });
+  const [linked] = [
+    await ask({ visitId: visit.id }),
+    await ask({ visitId: visit.id, status: 'answered' }),
+    await ask(),
+  ];
+  expect(await all('question', { facet: 'open', where: { visitId: visit.id } })).toEqual([linked]);
+  await binder.write([update(linked, { visitId: undefined })]);
+  expect(await all('question', { where: { visitId: visit.id } })).toMatchObject([{ data: { status: 'answered' } }]);
+});
+
 test('counts follow edits and deletes', async () => {
   const { binder, profile, all } = await journal();
   const [newest, second] = await all('journalEntry');
