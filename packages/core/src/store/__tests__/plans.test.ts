@@ -7,17 +7,17 @@ import { deviceWithProfile, KEPPRA } from './fixtures';
 /** SQLite's plan for every statement that `work` runs. */
 async function plansOf(work) {
   const sql = await sqlJsConnection();
-  let plans;
+  const plans = [];
   const device = await deviceWithProfile({
     connect: async () => ({
       exec: sql.exec,
       async all(statement, parameters) {
-        plans?.push(...(await sql.all(`EXPLAIN QUERY PLAN ${statement}`, parameters)).map(({ detail }) => detail));
+        plans.push(...(await sql.all(`EXPLAIN QUERY PLAN ${statement}`, parameters)).map(({ detail }) => detail));
         return sql.all(statement, parameters);
       },
     }),
   });
-  plans = [];
+  plans.length = 0;
   await work(device, device.profile.id);
   return plans.join('\n');
 }
