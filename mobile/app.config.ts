@@ -3,18 +3,19 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const applicationId = 'org.carebinder.app';
-const pageColor = '#edf7fb';
 const photosPermission = 'Care Binder opens the photos that you choose, to keep them as documents.';
 
 const config: ExpoConfig = {
   name: 'Care Binder',
   slug: 'care-binder',
   version,
+  icon: './assets/icon.png',
   scheme: 'carebinder',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: applicationId, supportsTablet: true },
   android: {
     package: applicationId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#006e94' },
     // Health records stay out of the phone's cloud backup; the family's own server holds the second copy.
     allowBackup: false,
     // The system pickers need no permission, and Google Play rejects apps that ask to read the library anyway.
@@ -27,7 +28,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
-    ['expo-splash-screen', { backgroundColor: pageColor }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: '#edf7fb' }],
     [
       'expo-image-picker',
       {

@@ -1,4 +1,4 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
-};
+module.exports = (api) => ({
+  // Tests evaluate a module at its first use, as Metro's inline requires do in the app.
+  presets: [['babel-preset-expo', api.env('test') ? { lazyImports: (name) => name.startsWith('@/') } : {}]],
+});

@@ -1,5 +1,9 @@
+// First, so that the database opens while the rest loads.
+import '@/db';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { inShell } from '@/shell/inShell';
 
-registerRootComponent(App);
+registerRootComponent(inShell(App));

@@ -1,9 +1,18 @@
 // `npm run build [app|server]` builds whatever is stale.
-import { expoEnv, run } from './lib/run';
+import { join } from 'node:path';
+
+import { expoEnv, root, run } from './lib/run';
 import { buildIfStale } from './lib/stale';
 
 const shared = ['package-lock.json', 'tsconfig.base.json', 'packages/core/src'];
 const inFolder = (folder: string, names: string[]): string[] => names.map((name) => `${folder}/${name}`);
+
+async function buildApp(): Promise<void> {
+  await run('expo export --platform web', { cwd: 'mobile', env: expoEnv });
+  const { addCompressedCopies, addServiceWorker } = await import('./lib/finishApp');
+  const folder = join(root, 'mobile/dist');
+  await Promise.all([addServiceWorker(folder), addCompressedCopies(folder)]);
+}
 
 const targets = {
   server: {
@@ -15,10 +24,11 @@ const targets = {
     output: 'mobile/dist',
     inputs: [
       ...shared,
+      'scripts/lib/finishApp.ts',
       ...inFolder('mobile', ['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'metro.config.js']),
-      ...inFolder('mobile', ['babel.config.js', 'package.json']),
+      ...inFolder('mobile', ['serviceWorker', 'babel.config.js', 'package.json']),
     ],
-    build: () => run('expo export --platform web', { cwd: 'mobile', env: expoEnv }),
+    build: buildApp,
   },
 };
 

@@ -1,7 +1,11 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// A limit for a hang: the first render also compiles the screens.
+configure({ asyncUtilTimeout: 30_000 });
 
 // Each file in fakes/ stands in for the native module at the same path: fakes/expo-print.ts for 'expo-print'.
 const fakes = join(__dirname, 'fakes');

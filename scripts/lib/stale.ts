@@ -4,13 +4,12 @@ import { join } from 'node:path';
 
 import { root } from './run';
 
-const neverBuiltFrom = new Set(['__tests__', 'generated', 'node_modules']);
+const NEVER_BUILT_FROM = /[\\/](__tests__|generated)[\\/]/;
 
 export function filesUnder(path: string): string[] {
   if (!existsSync(path)) return [];
   if (!statSync(path).isDirectory()) return [path];
   return readdirSync(path)
-    .filter((name) => !neverBuiltFrom.has(name))
     .sort()
     .flatMap((name) => filesUnder(join(path, name)));
 }
@@ -18,16 +17,15 @@ export function filesUnder(path: string): string[] {
 interface Target {
   output: string;
   inputs: string[];
-  /** Settings that change the output. */
-  variant?: string;
   build: () => Promise<void>;
 }
 
 /** Compares contents, because a checkout or a rebase changes the times of files that did not change. */
-export async function buildIfStale({ output, inputs, variant = '', build }: Target): Promise<void> {
-  const hash = createHash('sha1').update(variant);
+export async function buildIfStale({ output, inputs, build }: Target): Promise<void> {
+  const hash = createHash('sha1');
   for (const file of inputs.flatMap((input) => filesUnder(join(root, input)))) {
-    hash.update(file.slice(root.length)).update(readFileSync(file));
+    const name = file.slice(root.length);
+    if (!NEVER_BUILT_FROM.test(name)) hash.update(name).update(readFileSync(file));
   }
   const fingerprint = hash.digest('hex');
   const stamp = join(root, output, '.built-from');

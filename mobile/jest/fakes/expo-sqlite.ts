@@ -1,29 +1,36 @@
-import initSqlJs, { type Database, type SqlValue } from 'sql.js';
+import initSqlJs, { type SqlValue, type Statement } from 'sql.js';
 
-const files = new Map<string, Database>();
-
-/** Like the real one, it takes parameters as one list or as further arguments. */
-function rows(database: Database, sql: string, parameters: (SqlValue | SqlValue[])[]): object[] {
-  const statement = database.prepare(sql, parameters.flat());
-  try {
-    const found = [];
-    while (statement.step()) found.push(statement.getAsObject());
-    return found;
-  } finally {
-    statement.free();
-  }
+function prepared(statement: Statement): object {
+  let failure: unknown;
+  // As in SQLite itself, a statement that failed raises its error again when it is reset or finalized.
+  const raiseFailure = (): void => {
+    const error = failure;
+    failure = undefined;
+    if (error) throw error;
+  };
+  return {
+    async executeAsync(parameters: SqlValue[]) {
+      raiseFailure();
+      const rows: object[] = [];
+      try {
+        statement.bind(parameters);
+        while (statement.step()) rows.push(statement.getAsObject());
+      } catch (error) {
+        throw (failure = error);
+      }
+      return { getAllAsync: async () => rows };
+    },
+    async finalizeAsync() {
+      statement.free();
+      raiseFailure();
+    },
+  };
 }
 
-export async function openDatabaseAsync(name: string): Promise<object> {
-  const database = files.get(name) ?? new (await initSqlJs()).Database();
-  files.set(name, database);
+export async function openDatabaseAsync(): Promise<object> {
+  const database = new (await initSqlJs()).Database();
   return {
-    execAsync: async (sql: string) => void database.exec(sql),
-    getAllAsync: async (sql: string, ...parameters: SqlValue[]) => rows(database, sql, parameters),
-    getFirstAsync: async (sql: string, ...parameters: SqlValue[]) => rows(database, sql, parameters)[0] ?? null,
-    runAsync: async (sql: string, ...parameters: SqlValue[]) => {
-      rows(database, sql, parameters);
-      return { changes: database.getRowsModified() };
-    },
+    execAsync: async (script: string) => void database.exec(script),
+    prepareAsync: async (sql: string) => prepared(database.prepare(sql)),
   };
 }

@@ -1,0 +1,1 @@
+export { databaseTurn } from '@/shell/tab.web';
