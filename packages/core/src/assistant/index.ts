@@ -1,0 +1,3 @@
+export * from './advice';
+export * from './emergency';
+export * from './replies';

@@ -1,0 +1,2 @@
+export * from './assistant';
+export * from './trends';
