@@ -1,6 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
-import { SignInPage } from '../pages/SignInPage';
+import { AccountPage } from '../pages/account';
 
 /** One browser with its own storage. */
 export class Device {
@@ -12,7 +12,7 @@ export class Device {
 
   /** Ends on the profile list, with the first sync stored. */
   async signIn(account: { email: string; password: string }): Promise<this> {
-    await new SignInPage(this.page).signIn(account);
+    await new AccountPage(this.page).signIn(account);
     await this.sync();
     return this;
   }

@@ -1,9 +1,8 @@
-import type { ConfirmResetRequest, SessionReply, SignInRequest } from '@care-binder/core/api';
+import type { ConfirmResetRequest, SessionReply, SignInRequest, SignUpRequest } from '@care-binder/core/api';
 import type { BinderOwner } from '@care-binder/core/store';
 
 import { replica } from '@/db';
 import { beginSession, wipeDevice } from '@/stores/session';
-import { useSettings } from '@/stores/settings';
 import { api, apiWith } from '@/sync/api';
 import { catchUp } from '@/sync/schedule';
 
@@ -24,10 +23,8 @@ export function signIn(credentials: SignInRequest): Promise<Arrival> {
   return arrive(() => apiWith(null).signIn(credentials), false);
 }
 
-export function signUp(credentials: SignInRequest): Promise<Arrival> {
-  // Sign-up is only shown once the disclaimer is accepted, and the server refuses it without the time.
-  const { disclaimerAcceptedAt = '' } = useSettings.getState();
-  return arrive(() => apiWith(null).signUp({ ...credentials, disclaimerAcceptedAt }), true);
+export function signUp(request: SignUpRequest): Promise<Arrival> {
+  return arrive(() => apiWith(null).signUp(request), true);
 }
 
 export async function resetPassword(request: ConfirmResetRequest): Promise<Arrival> {

@@ -6,20 +6,24 @@ import { changeSettings } from '@/stores/settings';
 import { catchUp } from '@/sync/schedule';
 import { forgetToken } from '@/sync/token';
 
-/** The server's origin, from a bare name or from any address copied out of a browser. */
-export function parseServerAddress(typed: string): { url: string } | { problem: string } {
-  const text = typed.trim();
-  const address = /^[a-z][a-z\d+.-]*:\/\//i.test(text) ? text : `https://${text}`;
-  if (/\s/.test(text) || !URL.canParse(address)) return { problem: t('account.server.invalid') };
-  const { protocol, origin, username } = new URL(address.toLowerCase());
-  if (username) return { problem: t('account.server.invalid') };
+/** From a bare name, or from any address copied out of a browser. */
+function withScheme(typed: string): string {
+  const text = typed.trim().toLowerCase();
+  return /^[a-z][a-z\d+.-]*:\/\//.test(text) ? text : `https://${text}`;
+}
+
+export function serverAddressProblem(typed: string): string | undefined {
+  const address = withScheme(typed);
+  // An email typed here would parse, as a user name and a host that is not ours.
+  if (/[\s@]/.test(address) || !URL.canParse(address)) return t('account.server.invalid');
   // Release builds refuse plain http, which would send the password and the binder in the clear.
-  if (protocol === 'https:' || (protocol === 'http:' && __DEV__)) return { url: origin };
-  return { problem: t('account.server.needsHttps') };
+  const isAllowed = address.startsWith('https:') || (__DEV__ && address.startsWith('http:'));
+  return isAllowed ? undefined : t('account.server.needsHttps');
 }
 
 /** Saves the address only once a Care Binder server has answered there. */
-export async function connectToServer(serverUrl: string): Promise<void> {
+export async function connectToServer(typed: string): Promise<void> {
+  const serverUrl = new URL(withScheme(typed)).origin;
   const { serverId } = await createApi({ baseUrl: serverUrl })
     .health()
     .catch((error: unknown) => {

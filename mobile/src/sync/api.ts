@@ -33,8 +33,9 @@ async function inSession<Reply>(call: (client: Api) => Promise<Reply>): Promise<
 }
 
 /** The app's client: it follows the saved address and token, and acts on the end of the session. */
-export const api: Omit<Api, 'signUp' | 'signIn' | 'requestReset'> = {
+export const api: Omit<Api, 'signUp' | 'signIn'> = {
   health: () => apiWith(null).health(),
+  requestReset: (body) => apiWith(null).requestReset(body),
   confirmReset: (body) => inSession((client) => client.confirmReset(body)),
   changePassword: (body) => inSession((client) => client.changePassword(body)),
   signOut: () => inSession((client) => client.signOut()),
