@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export interface RowProps {
-  title: string;
+  title: string | ReactElement;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;

@@ -68,24 +68,26 @@ export function Screen({
   );
 }
 
+type ListProps<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
+
 /** A column of cards too long to draw at once. */
-export function ListScreen<Item>({
-  header,
-  pinned,
-  footer,
-  add,
-  ...list
-}: FrameProps & FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      {...scrolling}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={7}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+export function ListScreen<Item>({ header, pinned, footer, add, ...list }: FrameProps & ListProps<Item>): ReactElement {
   return (
     <Frame {...{ header, pinned, footer, add }}>
-      <FlatList
-        {...scrolling}
-        initialNumToRender={8}
-        maxToRenderPerBatch={6}
-        windowSize={7}
-        contentContainerStyle={[styles.content, add && styles.clearOfAdd]}
-        {...list}
-      />
+      <List contentContainerStyle={[styles.content, add && styles.clearOfAdd]} {...list} />
     </Frame>
   );
 }

@@ -1,5 +1,22 @@
 import type { Area } from '@/navigation/area';
 
-export type MedicationsParams = object;
+import { ChangeDoseScreen } from './ChangeDoseScreen';
+import { MedicationDetail } from './MedicationDetail';
+import { MedicationForm } from './MedicationForm';
+import { MedicationsScreen } from './MedicationsScreen';
+import { ReviewScreen } from './ReviewScreen';
 
-export const medicationsArea: Area<MedicationsParams> = { routes: {} };
+export interface MedicationsParams {
+  ChangeDose: { profileId: string; id: string };
+  ReviewMedications: { profileId: string };
+}
+
+export const medicationsArea: Area<MedicationsParams> = {
+  routes: {
+    ChangeDose: { path: 'profiles/:profileId/change-dose/:id', screen: () => ChangeDoseScreen, isForm: true },
+    ReviewMedications: { path: 'profiles/:profileId/review-medications', screen: () => ReviewScreen },
+  },
+  kinds: {
+    medication: { section: () => MedicationsScreen, detail: () => MedicationDetail, form: () => MedicationForm },
+  },
+};

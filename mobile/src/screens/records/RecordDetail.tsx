@@ -10,29 +10,38 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { deleteWithUndo } from '@/hooks/writes';
+import { viewsOf } from '@/navigation/areas';
 import { useSettings } from '@/stores/settings';
 
 import { ProfileHeader } from './ProfileHeader';
 
 interface RecordDetailProps {
   record: BinderRecord;
+  /** In the place of the plain delete. */
+  onDelete?: () => unknown;
   /** In the place of the card that lists every field. */
   children?: ReactNode;
 }
 
 /** The frame of a record's page: Edit above, Delete below. */
-export function RecordDetail({ record, children }: RecordDetailProps): ReactElement {
+export function RecordDetail({
+  record,
+  onDelete = () => deleteWithUndo(record),
+  children,
+}: RecordDetailProps): ReactElement {
   const { edit } = useRecordLinks();
   return (
     <Screen
       header={
         <ProfileHeader profileId={record.profileId} title={kindLabel(record.kind, 'one')}>
-          <Button compact meaning="link" label={t('common.edit')} onPress={() => edit(record)} />
+          {viewsOf(record.kind).form && (
+            <Button compact meaning="link" label={t('common.edit')} onPress={() => edit(record)} />
+          )}
         </ProfileHeader>
       }
     >
       {children ?? <RecordCard record={record} />}
-      <Button meaning="destructive" icon="trash-2" label={t('common.delete')} onPress={() => deleteWithUndo(record)} />
+      <Button meaning="destructive" icon="trash-2" label={t('common.delete')} onPress={onDelete} />
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ interface RecordSectionProps<K extends Kind> {
   /** Splits the list under labels. Empty groups are left out. */
   groups?: (records: BinderRecord<K>[]) => RecordGroup<K>[];
   /** Above the list. */
-  intro?: (records: BinderRecord<K>[]) => ReactNode;
+  intro?: ReactNode;
   empty: { title: string; hint?: string; actions?: ReactNode };
 }
 
@@ -59,7 +59,7 @@ export function RecordSection<K extends Kind>({
       ListHeaderComponent={
         <Stack>
           <ReadState query={query} unreadable={query.data?.unreadable} />
-          {records.length > 0 && intro?.(records)}
+          {records.length > 0 && intro}
         </Stack>
       }
       ListEmptyComponent={

@@ -1,2 +1,5 @@
 export * from './history';
 export * from './status';
+export * from './changes';
+export * from './groups';
+export * from './wording';

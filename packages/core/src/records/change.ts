@@ -23,6 +23,12 @@ export function update<K extends Kind>(seen: BinderRecord<K>, fields: Partial<Re
   return { action: 'update', kind: seen.kind, id: seen.id, fields, seen };
 }
 
+/** Takes back `update(seen, fields)`, and nothing else. */
+export function revert<K extends Kind>({ kind, id, data }: BinderRecord<K>, fields: Partial<RecordData<K>>): Change {
+  const before = Object.keys(fields).map((name) => [name, data[name as keyof RecordData<K>]]);
+  return { action: 'update', kind, id, fields: Object.fromEntries(before) };
+}
+
 export function replace<K extends Kind>({ kind, id, profileId, data }: Omit<BinderRecord<K>, 'updatedAt'>): Change {
   return { action: 'replace', kind, id, profileId, data };
 }

@@ -1,0 +1,67 @@
+import { joinParts } from '@care-binder/core/format';
+import { t } from '@care-binder/core/i18n';
+import { useNavigation } from '@react-navigation/native';
+import { createElement, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { ReadState } from '@/components/ReadState';
+import { Screen } from '@/components/Screen';
+import type { ProfileProps } from '@/navigation/area';
+import { allAreas } from '@/navigation/areas';
+
+import { ProfileHeader } from '../../records/ProfileHeader';
+import { ChildCard } from './ChildCard';
+import { SectionRow } from './SectionRow';
+import { SiblingSwitch } from './SiblingSwitch';
+import { SECTION_KINDS, useOverview } from './useOverview';
+
+export function BinderTab({ profileId }: ProfileProps): ReactElement {
+  const navigation = useNavigation();
+  const query = useOverview(profileId);
+  const overview = query.data;
+  const cards = allAreas().flatMap(({ binderCards = [] }) => binderCards);
+  return (
+    <Screen
+      header={
+        <ProfileHeader profileId={profileId} title={t('common.tabs.Binder')}>
+          <SiblingSwitch profileId={profileId} />
+          <IconButton
+            icon="search"
+            label={t('binder.home.search')}
+            onPress={() => navigation.navigate('Search', { profileId })}
+          />
+        </ProfileHeader>
+      }
+    >
+      <ReadState query={query} unreadable={overview?.unreadable} />
+      {overview?.profile && <ChildCard profile={overview.profile} />}
+      {!!overview?.severeAllergies.length && (
+        <Notice
+          tone="emergency"
+          icon="alert-triangle"
+          title={t('binder.home.severeAllergies', { count: overview.severeAllergies.length })}
+          text={overview.severeAllergies.map(({ data }) => joinParts(data.substance, data.reaction)).join('\n')}
+        />
+      )}
+      {cards.map((card, index) => createElement(card(), { key: index, profileId }))}
+      {overview && (
+        <>
+          <Group label={t('binder.home.sections')}>
+            {SECTION_KINDS.map((kind) => (
+              <SectionRow key={kind} profileId={profileId} kind={kind} overview={overview} />
+            ))}
+          </Group>
+          <Button
+            meaning="secondary"
+            icon="share"
+            label={t('binder.home.export')}
+            onPress={() => navigation.navigate('Export', { profileId })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

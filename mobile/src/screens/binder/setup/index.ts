@@ -1,0 +1,1 @@
+export { useSetupShown } from './useSetup';

@@ -1,0 +1,10 @@
+import { historyOf, type Medication } from '@care-binder/core/medications';
+
+import { useRecords } from '@/hooks/useBinder';
+
+/** The entries linked to this one, oldest first. Undefined until they are read. */
+export function useHistory(profileId: string, id: string | undefined): Medication[] | undefined {
+  const all = useRecords(profileId, 'medication').data?.records;
+  const medication = all?.find((each) => each.id === id);
+  return all && medication && historyOf(medication, all);
+}

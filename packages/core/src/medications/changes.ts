@@ -1,0 +1,86 @@
+import { calendarDateOf, shiftDate, type CalendarDate, type Instant } from '../dates';
+import { create, remove, replace, revert, update, type Change, type RecordData } from '../records';
+import { medicationStatus, type Medication } from './status';
+
+/** Changes, with the changes that take them back. */
+export interface Undoable {
+  changes: Change[];
+  undo: Change[];
+}
+
+/** The current entry and those planned after it. */
+export function openEntries(history: readonly Medication[], today: CalendarDate): Medication[] {
+  return history.filter(({ data }) => medicationStatus(data, today) !== 'past');
+}
+
+function amend(
+  entries: readonly Medication[],
+  fieldsFor: (entry: Medication) => Partial<RecordData<'medication'>>,
+): Undoable {
+  return {
+    changes: entries.map((entry) => update(entry, fieldsFor(entry))),
+    undo: entries.map((entry) => revert(entry, fieldsFor(entry))),
+  };
+}
+
+/** Planned doses are called off too, or the medication would come back by itself. */
+export function stopMedication(history: readonly Medication[], now: Instant): Undoable {
+  return amend(openEntries(history, calendarDateOf(now)), () => ({ stoppedAt: now }));
+}
+
+/** The planned entries that a change from this day would call off. */
+export function overtakenBy(from: CalendarDate, history: readonly Medication[], today: CalendarDate): Medication[] {
+  return openEntries(history, today).filter(({ data: { startDate = '' } }) => startDate > today && startDate >= from);
+}
+
+/** Ends whatever would still run on `next`'s first day and starts `next`, so that one dose is current on every day. */
+export function changeDose(
+  history: readonly Medication[],
+  next: Omit<Medication, 'updatedAt' | 'kind'>,
+  now: Instant,
+): Undoable {
+  const today = calendarDateOf(now);
+  const from = next.data.startDate ?? today;
+  const overtaken = overtakenBy(from, history, today);
+  const running = openEntries(history, today).filter(({ data }) => (data.endDate ?? from) >= from);
+  const { changes, undo } = amend(running, (entry) =>
+    from <= today || overtaken.includes(entry) ? { stoppedAt: now } : { endDate: shiftDate(from, -1) },
+  );
+  const replaced = running.findLast((entry) => !overtaken.includes(entry)) ?? history.at(-1);
+  return {
+    changes: [
+      ...changes,
+      create('medication', next.id, next.profileId, {
+        ...next.data,
+        startDate: from,
+        stoppedAt: undefined,
+        replacesId: replaced?.id,
+      }),
+    ],
+    undo: [remove(next), ...undo],
+  };
+}
+
+/** The open entry that ends only because this planned one begins. */
+export function waitingOn(
+  planned: Medication,
+  history: readonly Medication[],
+  today: CalendarDate,
+): Medication | undefined {
+  const { startDate } = planned.data;
+  if (!startDate || medicationStatus(planned.data, today) !== 'later') return undefined;
+  return openEntries(history, today).find(({ data }) => data.endDate === shiftDate(startDate, -1));
+}
+
+/** Without a planned change the dose before it carries on, instead of ending unnoticed. */
+export function cancelPlannedChange(planned: Medication, before: Medication, history: readonly Medication[]): Undoable {
+  const extended = amend([before], () => ({ endDate: planned.data.endDate }));
+  const relinked = amend(
+    history.filter(({ data }) => data.replacesId === planned.id),
+    () => ({ replacesId: before.id }),
+  );
+  return {
+    changes: [remove(planned), ...extended.changes, ...relinked.changes],
+    undo: [replace(planned), ...extended.undo, ...relinked.undo],
+  };
+}
