@@ -1,0 +1,155 @@
+import { calendarDateOf, shiftDate, startOfDate, utcInstant, type CalendarDate, type Instant } from '../dates';
+import { choiceLabel, formatDate, joinParts, kindLabel } from '../format';
+import { t } from '../i18n';
+import { dosingOf, type Medication } from '../medications';
+import { JOURNAL_CATEGORIES, titleOf, type BinderRecord, type Kind } from '../records';
+import type { Binder } from '../store';
+import { medicationEvents, type MedicationEvent } from './medicationChanges';
+import { previousVisitOf } from './providers';
+import { isOver, visitDate, type Visit } from './status';
+import { formatVisitEnd, formatVisitPurpose } from './wording';
+
+/** How far back to look for a provider that the binder has no earlier visit with. */
+export const FIRST_VISIT_DAYS = 90;
+
+export interface ChangeEntry {
+  record: Pick<BinderRecord, 'id' | 'kind' | 'profileId'>;
+  /** Absent for a record that was saved in this time but has no date of its own. */
+  date?: CalendarDate;
+  title: string;
+  details: string[];
+}
+
+export interface ChangeGroup {
+  label: string;
+  /** Newest first. */
+  entries: ChangeEntry[];
+}
+
+/** Facts with their dates, and no reading of them. */
+export interface Changes {
+  previous: Visit | null;
+  /** Both days count, so that a dose changed at the last visit is listed. */
+  from: CalendarDate;
+  through: CalendarDate;
+  /** Those with entries. */
+  groups: ChangeGroup[];
+  journal: { label: string; count: number }[];
+  unreadable: number;
+}
+
+function entryOf(record: BinderRecord, date: string | undefined, ...details: (string | undefined)[]): ChangeEntry {
+  const { id, kind, profileId } = record;
+  return {
+    record: { id, kind, profileId },
+    date,
+    title: titleOf(record),
+    details: details.filter((one) => !!one) as string[],
+  };
+}
+
+function givenAs({ data }: Medication, withName = false): string {
+  return joinParts(withName && data.name, data.strength, dosingOf(data));
+}
+
+function medicationEntry({ event, date, medication, before }: MedicationEvent): ChangeEntry {
+  const was = before && givenAs(before, before.data.name !== medication.data.name);
+  return entryOf(
+    medication,
+    date,
+    t(`visits.changes.${event}`, { dosing: givenAs(medication) }),
+    was && t('visits.changes.was', { dosing: was }),
+  );
+}
+
+function diagnosisEntries(diagnosis: BinderRecord<'diagnosis'>): ChangeEntry[] {
+  return (['diagnosedOn', 'resolvedOn'] as const).flatMap((field) =>
+    diagnosis.data[field] ? entryOf(diagnosis, diagnosis.data[field], t(`visits.changes.${field}`)) : [],
+  );
+}
+
+/** What changed between the last visit with this provider and now, or this visit's day once it is over. */
+export async function readChanges(binder: Binder, visit: Visit, now: Instant): Promise<Changes> {
+  const { profileId } = visit;
+  const today = calendarDateOf(now);
+  const previous = await previousVisitOf(binder, visit, now);
+  const isPast = isOver(visit.data, now);
+  const through = isPast ? visitDate(visit.data) : today;
+  const from = previous ? visitDate(previous.data) : shiftDate(through, -FIRST_VISIT_DAYS);
+  const dayAfter = shiftDate(through, 1);
+  const moments = { from: utcInstant(startOfDate(from)), before: utcInstant(startOfDate(dayAfter)) };
+
+  const [{ profile, medication, diagnosis }, visits, stays, documents, journal] = await Promise.all([
+    binder.snapshot(profileId, ['profile', 'medication', 'diagnosis']),
+    binder.list(profileId, 'visit', { ...moments, before: utcInstant(isPast ? visit.data.startsAt : now) }),
+    binder.list(profileId, 'visit', { facet: 'admission', before: moments.from, limit: 1 }),
+    binder.list(profileId, 'document', { from, before: dayAfter }),
+    binder.facetCounts(profileId, 'journalEntry', moments),
+  ]);
+
+  const group = (kind: Kind, entries: ChangeEntry[]): ChangeGroup => ({
+    label: kind === 'visit' ? t('visits.changes.otherVisits') : kindLabel(kind, 'many'),
+    entries: entries.sort((one, other) => (other.date ?? '').localeCompare(one.date ?? '')),
+  });
+  const isWithin = ({ date = '' }: { date?: CalendarDate }): boolean => from <= date && date <= through;
+  // Records do not say when they were made, so one without a date may be new. It is listed, not left out.
+  const undated = (records: BinderRecord[], detail: string): ChangeEntry[] =>
+    records
+      .filter(({ updatedAt }) => isWithin({ date: calendarDateOf(updatedAt) }))
+      .map((record) => entryOf(record, undefined, detail));
+  // An admission that began earlier belongs here if it was still going on.
+  const stillIn = stays.records.filter(({ data }) => data.endsAt && utcInstant(data.endsAt) >= moments.from);
+
+  const groups = [
+    group('medication', [
+      ...medicationEvents(medication.records, today).filter(isWithin).map(medicationEntry),
+      ...undated(
+        medication.records.filter(({ data }) => !data.startDate && !data.endDate && !data.stoppedAt),
+        t('visits.changes.noStartDate'),
+      ),
+    ]),
+    group('diagnosis', [
+      ...diagnosis.records.flatMap(diagnosisEntries).filter(isWithin),
+      ...undated(
+        diagnosis.records.filter(({ data }) => !data.diagnosedOn && !data.resolvedOn),
+        t('visits.changes.noDate'),
+      ),
+    ]),
+    group(
+      'visit',
+      [...visits.records, ...stillIn]
+        .filter(({ id, data }) => id !== visit.id && id !== previous?.id && data.status !== 'cancelled')
+        .map((other) =>
+          entryOf(other, visitDate(other.data), formatVisitPurpose(other.data), formatVisitEnd(other.data)),
+        ),
+    ),
+    group(
+      'document',
+      documents.records
+        .filter(({ id }) => id !== profile.records[0]?.data.photoKey)
+        .map((document) => entryOf(document, document.data.docDate, choiceLabel(document.data.category))),
+    ),
+  ];
+
+  return {
+    previous,
+    from,
+    through,
+    groups: groups.filter(({ entries }) => entries.length > 0),
+    journal: JOURNAL_CATEGORIES.flatMap((category) =>
+      journal[category] ? { label: choiceLabel(category), count: journal[category] } : [],
+    ),
+    unreadable: medication.unreadable + diagnosis.unreadable + visits.unreadable + documents.unreadable,
+  };
+}
+
+/** The heading of the changes, and the line under it that says which days they cover. */
+export function describePeriod({ previous, from, through }: Changes): { title: string; detail: string } {
+  const days = { from: formatDate(from), through: formatDate(through) };
+  return previous
+    ? { title: t('visits.changes.sinceLast'), detail: t('visits.changes.sinceLastDetail', days) }
+    : {
+        title: t('visits.changes.recent', { count: FIRST_VISIT_DAYS }),
+        detail: t('visits.changes.recentDetail', days),
+      };
+}
