@@ -20,7 +20,8 @@ function useStage(): Stage {
   const hasAccepted = useSettings(({ disclaimerAcceptedAt }) => !!disclaimerAcceptedAt);
   const hasServer = useSettings(({ serverUrl }) => serverUrl !== '');
   const hasSession = useSession(({ status }) => status === 'signedIn');
-  const isHeld = useHolds((holds) => holds > 0);
+  const hasBinder = useSession(({ owner }) => owner !== null);
+  const isHeld = useHolds((holds) => holds > 0) && hasBinder;
   const [isInside, setInside] = useState(hasSession);
   if (isInside !== hasSession && (hasSession || !isHeld)) setInside(hasSession);
 
