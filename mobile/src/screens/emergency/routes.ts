@@ -1,5 +1,17 @@
 import type { Area } from '@/navigation/area';
 
-export type EmergencyParams = object;
+import { EmergencyScreen, EmergencyTab } from './EmergencyScreen';
+import { GapsCard } from './GapsCard';
+import { StepForm } from './StepForm';
+import { StepsSection } from './StepsSection';
 
-export const emergencyArea: Area<EmergencyParams> = { routes: {} };
+export interface EmergencyParams {
+  EmergencySummary: { profileId?: string } | undefined;
+}
+
+export const emergencyArea: Area<EmergencyParams> = {
+  routes: { EmergencySummary: { path: 'emergency/:profileId?', screen: () => EmergencyScreen, stage: 'always' } },
+  tabs: { Emergency: () => EmergencyTab },
+  kinds: { escalationStep: { section: () => StepsSection, form: () => StepForm } },
+  binderCards: [() => GapsCard],
+};

@@ -1,6 +1,7 @@
 export const LIMITS = {
   fileBytes: 25 * 1024 * 1024,
   textCharacters: 50_000,
+  stepCharacters: 300,
   recordBytes: 512 * 1024,
   syncChanges: 1000,
   syncBytes: 4 * 1024 * 1024,

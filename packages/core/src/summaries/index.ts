@@ -1,2 +1,6 @@
 export * from './assistant';
+export * from './emergency';
+export * from './emergencyGaps';
+export * from './emergencyWording';
+export * from './listing';
 export * from './trends';

@@ -1,0 +1,59 @@
+import { t } from '@care-binder/core/i18n';
+import { EMERGENCY_KINDS } from '@care-binder/core/records';
+import { emergencySummary } from '@care-binder/core/summaries';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useMemo, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { EmergencyBanner } from '@/components/EmergencyBanner';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { useSnapshot } from '@/hooks/useBinder';
+import type { ProfileProps } from '@/navigation/area';
+import type { ScreenProps } from '@/navigation/types';
+import { keepAwake } from '@/platform/keepAwake';
+import { useToday } from '@/stores/clock';
+import { useHoldScreen } from '@/stores/holds';
+
+import { ProfileChooser } from './ProfileChooser';
+import { ShareButton } from './ShareButton';
+import { Summary } from './Summary';
+
+export function EmergencyScreen({ route }: ScreenProps<'EmergencySummary'>): ReactElement {
+  return <Emergency profileId={route.params?.profileId ?? null} />;
+}
+
+export function EmergencyTab({ profileId }: ProfileProps): ReactElement {
+  return <Emergency profileId={profileId} />;
+}
+
+/** With no `profileId` it reads every profile, so that an only child's summary still takes one read. */
+function Emergency({ profileId }: { profileId: string | null }): ReactElement {
+  const query = useSnapshot(profileId, EMERGENCY_KINDS);
+  const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
+  useFocusEffect(keepAwake);
+  useHoldScreen(useIsFocused());
+
+  // After a failed read the last answer may be out of date, so it is not shown.
+  const records = query.isError ? undefined : query.data;
+  const summary = useMemo(() => {
+    const isOneChild = records && records.profile.records.length + records.profile.unreadable === 1;
+    return isOneChild ? emergencySummary(records, today) : undefined;
+  }, [records, today]);
+
+  const header = (
+    <Header title={t('emergency.title')} subtitle={summary?.profile?.data.name}>
+      {summary?.profile && <ShareButton summary={{ ...summary, profile: summary.profile }} />}
+    </Header>
+  );
+  return (
+    <Screen header={header} pinned={<EmergencyBanner />} scrollRef={scrollRef}>
+      {summary ? (
+        <Summary summary={summary} scrollRef={scrollRef} />
+      ) : (
+        <ProfileChooser query={query} profileId={profileId} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+export * from './allergies';
+export * from './emergency';
+export { html, type Content, type Html } from './html';
+export * from './medications';
+export * from './page';
+export * from './paper';
+export * from './parts';
