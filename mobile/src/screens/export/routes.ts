@@ -1,5 +1,11 @@
 import type { Area } from '@/navigation/area';
 
-export type ExportParams = object;
+import { ExportScreen } from './ExportScreen';
 
-export const exportArea: Area<ExportParams> = { routes: {} };
+export interface ExportParams {
+  Export: { profileId: string };
+}
+
+export const exportArea: Area<ExportParams> = {
+  routes: { Export: { path: 'profiles/:profileId/export', screen: () => ExportScreen } },
+};

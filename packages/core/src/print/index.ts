@@ -1,4 +1,5 @@
 export * from './allergies';
+export * from './binder/document';
 export * from './emergency';
 export { html, type Content, type Html } from './html';
 export * from './medications';

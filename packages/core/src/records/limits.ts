@@ -9,4 +9,5 @@ export const LIMITS = {
   accountRecords: 1_000_000,
   accountFileBytes: 20 * 1024 ** 3,
   assistantMessagesPerDay: 30,
+  exportJournalEntries: 20_000,
 } as const;
