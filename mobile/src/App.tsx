@@ -2,11 +2,12 @@ import { t } from '@care-binder/core/i18n';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { LaunchFailure } from '@/components/LaunchFailure';
 import { Toast } from '@/components/Toast';
 import { colors } from '@/constants/theme';
 import { queryClient, refreshQueriesOnChange } from '@/hooks/queryClient';
@@ -24,9 +25,10 @@ const documentTitle = { formatter: () => t('common.appName') };
 
 export function App(): ReactElement {
   const isRestored = useSession(({ status }) => status !== 'loading');
+  const [failure, setFailure] = useState<Error>();
 
   useEffect(() => {
-    void restoreSession();
+    restoreSession().catch(setFailure);
     void loadTypeface();
     const stops = [refreshQueriesOnChange(), startClock(), startSync()];
     return () => stops.forEach((stop) => stop());
@@ -37,6 +39,7 @@ export function App(): ReactElement {
       <QueryClientProvider client={queryClient}>
         <View role="main" style={styles.app}>
           <StatusBar style="dark" />
+          {failure && <LaunchFailure error={failure} />}
           {isRestored && (
             <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
               <RootStack />

@@ -4,15 +4,17 @@ import { titleOf, type BinderRecord } from '@care-binder/core/records';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Card, Group } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useRecords } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { deleteWithUndo } from '@/hooks/writes';
 import { viewsOf } from '@/navigation/areas';
 import { useSettings } from '@/stores/settings';
 
+import { ConflictRow } from '../sync/ConflictRow';
 import { ProfileHeader } from './ProfileHeader';
 
 interface RecordDetailProps {
@@ -30,6 +32,7 @@ export function RecordDetail({
   children,
 }: RecordDetailProps): ReactElement {
   const { edit } = useRecordLinks();
+  const conflicts = useRecords(record.profileId, 'conflict', { facet: record.id });
   return (
     <Screen
       header={
@@ -40,6 +43,11 @@ export function RecordDetail({
         </ProfileHeader>
       }
     >
+      <Group>
+        {conflicts.data?.records.map((conflict) => (
+          <ConflictRow key={conflict.id} conflict={conflict} />
+        ))}
+      </Group>
       {children ?? <RecordCard record={record} />}
       <Button meaning="destructive" icon="trash-2" label={t('common.delete')} onPress={onDelete} />
     </Screen>

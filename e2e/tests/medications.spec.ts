@@ -1,0 +1,78 @@
+import { BinderPage } from '../pages/BinderPage';
+import { expect, test as base } from '../support';
+
+const test = base.extend<{ binder: BinderPage }>({
+  binder: async ({ account, device, page }, use) => {
+    const sam = await account.addProfile();
+    await account.add(sam, 'medication', { name: 'Baclofen', dose: '5 mg', frequency: 'Twice a day', use: 'daily' });
+    await account.add(sam, 'medication', { name: 'Diazepam', dose: '10 mg', frequency: 'Once', use: 'rescue' });
+    const binder = new BinderPage(page);
+    await device.signIn(account);
+    await binder.openRows('Sam', 'Medications');
+    await use(binder);
+  },
+});
+
+test('after 5 mg is changed to 7.5 mg today, one dose is current and yesterday still reads 5 mg', async ({
+  binder,
+  page,
+}) => {
+  await binder.openRows('Baclofen');
+  await binder.tap('Change dose');
+  await expect(binder.form.box('Dose')).toBeFocused();
+  await page.keyboard.type('7.5 mg');
+  await binder.form.save();
+
+  await expect(binder.text(/^Current$/)).toBeVisible();
+  const given = page.getByTestId('given-on-day');
+  await expect(given).toHaveText(/start not recorded5 mg · Twice a day$/);
+  await binder.form.fill({ 'What was given on': 'tomorrow' });
+  await expect(given).toHaveText(/^From .*7\.5 mg · Twice a day$/);
+
+  await binder.tap('Back');
+  await expect(binder.row('Baclofen')).toHaveText([/7\.5 mg/]);
+});
+
+test('a change from a later day waits for that day, and cancelling it lets the old dose carry on', async ({
+  binder,
+}) => {
+  await binder.openRows('Baclofen');
+  await binder.tap('Change dose');
+  await binder.form.fill({ Dose: '2.5 mg', Starting: 'yesterday' });
+  await binder.tap('Save');
+  await expect(binder.form.errors).toContainText('Choose today or a later day');
+  await binder.form.save({ Starting: 'tomorrow' });
+  await binder.tap('Back');
+  await expect(binder.row('Baclofen')).toHaveText([/5 mg.*Last day/, /2\.5 mg.*Starts/]);
+
+  await binder.row('Baclofen').last().click();
+  await binder.tap('Cancel this change');
+  await expect(binder.row('Baclofen')).toHaveCount(1);
+  await expect(binder.row('Baclofen')).not.toContainText('Last day');
+});
+
+test('a stopped medication moves to Past, and can be started again', async ({ binder }) => {
+  await binder.openRows('Diazepam');
+  await binder.tap('Stop', 'Mark as stopped');
+  await expect(binder.form.button('Start again')).toBeVisible();
+  await binder.tap('Back');
+  await expect(binder.row('Diazepam')).toContainText('Stopped');
+
+  await binder.openRows('Diazepam');
+  await binder.tap('Start again');
+  await binder.form.save();
+  await binder.tap('Back', 'Back');
+  await expect(binder.row('Medications')).toContainText('2 current');
+});
+
+test('a review takes one tap for each unchanged medication and stamps the day', async ({ binder, account, device }) => {
+  await binder.tap('Review list', 'Baclofen is unchanged', 'Change dose of Diazepam');
+  await binder.form.save({ Dose: '12.5 mg' });
+  await expect(binder.form.button('1 left to check')).toBeDisabled();
+  await binder.tap('Diazepam is unchanged', 'Finish review');
+
+  await expect(binder.text(/List reviewed \d/)).toBeVisible();
+  await device.sync();
+  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'America/New_York' });
+  expect((await account.records('profile'))[0]?.data.medicationsReviewedOn).toBe(today);
+});
