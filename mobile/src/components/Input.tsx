@@ -49,7 +49,7 @@ export function Input({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, typeface, rest.multiline && { minHeight: 24 * (lines + 1), textAlignVertical: 'top' }]}
+        style={[styles.input, typeface, rest.multiline && [growing, { minHeight: 24 * (lines + 1) }]]}
       />
       {trailing}
     </View>
@@ -73,6 +73,9 @@ export function SearchInput(props: InputProps & { value: string; onChangeText: (
     />
   );
 }
+
+// A phone's box grows with its text by itself. A browser's has to be told.
+const growing = { textAlignVertical: 'top', fieldSizing: 'content' } as const;
 
 const styles = StyleSheet.create({
   box: {
