@@ -7,6 +7,7 @@ import { usePhoneFormat } from '@/hooks/usePhoneFormat';
 import { dial } from '@/platform/dial';
 
 import { RecordCard, RecordDetail } from '../records/RecordDetail';
+import { ContactVisits } from '../visits/ContactVisits';
 
 export function ContactDetail({ record }: { record: BinderRecord<'contact'> }): ReactElement {
   const number = usePhoneFormat()(record.data);
@@ -15,6 +16,7 @@ export function ContactDetail({ record }: { record: BinderRecord<'contact'> }): 
       <RecordCard record={record} without={['phone']}>
         <Button icon="phone" label={t('common.callNumber', { number })} onPress={() => dial(record.data)} />
       </RecordCard>
+      <ContactVisits contact={record} />
     </RecordDetail>
   );
 }

@@ -10,6 +10,10 @@ export function deviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
+export function isKnownZone(timeZone: string | null | undefined): timeZone is string {
+  return !!timeZone && !Number.isNaN(new TZDate(0, timeZone).getTime());
+}
+
 /** What the calendar and the clock on the wall say at a moment: in a zone, or where the device is. */
 export function wallTimeOf(moment: Instant, timeZone?: string): { date: CalendarDate; time: ClockTime } {
   const there = timeZone ? new TZDate(moment, timeZone) : new Date(moment);

@@ -6,3 +6,4 @@ export * from './medications';
 export * from './page';
 export * from './paper';
 export * from './parts';
+export * from './visitSheet';

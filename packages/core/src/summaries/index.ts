@@ -4,3 +4,4 @@ export * from './emergencyGaps';
 export * from './emergencyWording';
 export * from './listing';
 export * from './trends';
+export * from './visitSheet';

@@ -34,7 +34,8 @@ export interface Changes {
   through: CalendarDate;
   /** Those with entries. */
   groups: ChangeGroup[];
-  journal: { label: string; count: number }[];
+  /** "Sleep: 12", for each category that has entries. */
+  journal: string[];
   unreadable: number;
 }
 
@@ -137,19 +138,22 @@ export async function readChanges(binder: Binder, visit: Visit, now: Instant): P
     through,
     groups: groups.filter(({ entries }) => entries.length > 0),
     journal: JOURNAL_CATEGORIES.flatMap((category) =>
-      journal[category] ? { label: choiceLabel(category), count: journal[category] } : [],
+      journal[category] ? t('visits.changes.tally', { category: choiceLabel(category), count: journal[category] }) : [],
     ),
     unreadable: medication.unreadable + diagnosis.unreadable + visits.unreadable + documents.unreadable,
   };
 }
 
 /** The heading of the changes, and the line under it that says which days they cover. */
-export function describePeriod({ previous, from, through }: Changes): { title: string; detail: string } {
+export function describePeriod({ previous, from, through, groups, journal }: Changes): {
+  title: string;
+  detail: string;
+} {
   const days = { from: formatDate(from), through: formatDate(through) };
-  return previous
-    ? { title: t('visits.changes.sinceLast'), detail: t('visits.changes.sinceLastDetail', days) }
-    : {
-        title: t('visits.changes.recent', { count: FIRST_VISIT_DAYS }),
-        detail: t('visits.changes.recentDetail', days),
-      };
+  const period = previous ? 'sinceLast' : 'recent';
+  const content = groups.length + journal.length > 0 ? 'covers' : 'nothing';
+  return {
+    title: t(`visits.changes.${period}`, { count: FIRST_VISIT_DAYS }),
+    detail: `${t(`visits.changes.${period}Detail`, days)} ${t(`visits.changes.${content}`, days)}`,
+  };
 }

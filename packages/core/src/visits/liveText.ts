@@ -58,17 +58,10 @@ export class LiveText<K extends Kind> {
     await this.refresh();
   };
 
-  /** Call when the record may have changed. It is read again here, since a screen's copy can lag behind a write. */
-  refresh = async (): Promise<void> => {
-    const before = this.state;
-    if (before.status === 'saving' || before.status === 'failed') return;
-    const record = await this.binder.get(this.seen.kind, this.seen.id);
-    if (!record || this.state !== before) return;
-    const text = this.textOf(record);
-    this.latest = record;
-    if (!this.isTyping) this.seen = record;
-    if (text === before.text && !before.arrived) return;
-    this.set(this.isTyping ? { ...before, arrived: text } : { text, status: before.status });
+  /** Call with each version that the screen reads. */
+  notice = (record: BinderRecord<K>): void => {
+    if (this.textOf(record) !== (this.state.arrived ?? this.state.text)) void this.refresh();
+    else if (!this.isTyping) this.seen = record;
   };
 
   /** Saves a text that was joined from the versions on show, and drops the conflicts that then hold nothing more. */
@@ -79,6 +72,18 @@ export class LiveText<K extends Kind> {
     const record = await this.binder.get(this.seen.kind, this.seen.id);
     await this.binder.write(conflicts.filter((conflict) => record && isSettled(conflict, record)).map(remove));
   };
+
+  /** Reads the record again, since a screen's copy can lag behind a write. */
+  private async refresh(): Promise<void> {
+    const before = this.state;
+    if (before.status === 'saving' || before.status === 'failed') return;
+    const record = await this.binder.get(this.seen.kind, this.seen.id);
+    if (!record || this.state !== before) return;
+    const text = this.textOf(record);
+    this.latest = record;
+    if (!this.isTyping) this.seen = record;
+    this.set(this.isTyping ? { ...before, arrived: text } : { text, status: before.status });
+  }
 
   private async write(): Promise<void> {
     let text: string;

@@ -74,14 +74,14 @@ export async function listVisits(
   return { ...named, records: [...distinct.values()].sort(newestFirst).slice(0, query.limit) };
 }
 
-/** The last visit with a provider that took place before a moment. */
+/** The last visit with a provider that was not cancelled, before a moment if one is given. */
 export async function lastVisitWith(
   binder: Binder,
   profileId: string,
   provider: Provider,
-  before: Instant,
+  before?: Instant,
 ): Promise<Visit | null> {
-  const query = { provider, before: utcInstant(before), limit: 1 };
+  const query = { provider, before: before && utcInstant(before), limit: 1 };
   const { records } = await listVisits(binder, profileId, query, ({ data }) => data.status !== 'cancelled');
   return records[0] ?? null;
 }

@@ -21,3 +21,9 @@ export function formatVisitPurpose(data: VisitData): string {
   const type = visitTypeOf(data);
   return joinParts(type !== 'appointment' && choiceLabel(type), data.reason);
 }
+
+/** "New York (America)", from its IANA name. */
+export function formatZone(timeZone: string): string {
+  const [city = '', ...regions] = timeZone.replaceAll('_', ' ').split('/').reverse();
+  return regions.length > 0 ? `${city} (${regions.join(', ')})` : city;
+}

@@ -1,0 +1,32 @@
+import type { Visit } from '@care-binder/core/visits';
+import type { ReactElement } from 'react';
+
+import { Group } from '@/components/Card';
+
+import { RecordDetail } from '../../records/RecordDetail';
+import { ConflictRow } from '../../sync/ConflictRow';
+import { useConflicts } from '../useConflicts';
+import { AfterVisit } from './AfterVisit';
+import { Booking } from './Booking';
+import { LastTime } from './LastTime';
+import { VisitCard } from './VisitCard';
+import { VisitQuestions } from './VisitQuestions';
+import { VisitText } from './VisitText';
+
+/** One page in the order of the day: before, in the room, after. */
+export function VisitDetail({ record: visit }: { record: Visit }): ReactElement {
+  const [conflict] = useConflicts(visit);
+  return (
+    <RecordDetail record={visit}>
+      <VisitCard visit={visit} />
+      <LastTime visit={visit} />
+      <VisitQuestions visit={visit} />
+      <VisitText visit={visit} field="notes" lines={5} />
+      <VisitText visit={visit} field="nextSteps" lines={2} />
+      {/* Under the notes, so that it never pushes them from under a finger. */}
+      <Group>{conflict && <ConflictRow conflict={conflict} />}</Group>
+      <AfterVisit visit={visit} />
+      <Booking visit={visit} />
+    </RecordDetail>
+  );
+}
