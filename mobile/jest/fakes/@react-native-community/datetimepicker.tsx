@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
-/** Android's picker is a dialog that is opened, never rendered. */
-export const DateTimePickerAndroid = { open: jest.fn(), dismiss: jest.fn() };
-
-export default function DateTimePicker(props: object): ReactElement {
-  return <View testID="date-time-picker" {...props} />;
+/** The component draws in place on iOS alone; on Android it would open a dialog at every render. */
+export default function DateTimePicker(props) {
+  if (Platform.OS !== 'ios') throw new Error('Use DateTimePickerAndroid.open');
+  return <View testID="calendar" {...props} />;
 }
+
+export const DateTimePickerAndroid = { open: jest.fn() };
