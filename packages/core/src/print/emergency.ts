@@ -10,7 +10,7 @@ import {
   type Entry,
 } from '../summaries';
 import { allergiesOnPaper } from './allergies';
-import { html, type Content, type Html } from './html';
+import { html, type Html } from './html';
 import { cautionsOf, listingSection } from './listing';
 import { medicationsOnPaper } from './medications';
 import type { PrintDocument } from './page';
@@ -38,15 +38,16 @@ function measures(profile: RecordData<'profile'>): Html {
 
 function conditions(summary: EmergencySummary, name: 'diagnoses' | 'equipment'): Html {
   const listing = summary[name];
-  const item = (entry: Entry<'diagnosis'> | Entry<'equipment'>, title: Content): Content => [
-    line(title, ...conditionRemarks(entry)),
-    cautionsOf(entry),
-  ];
-  const others = listing.others.map((entry, index) => [index > 0 && '; ', item(entry, entry.data.name)]);
+  const others = listing.others.map((entry, index) => {
+    const remarks = conditionRemarks(entry);
+    return [index > 0 && '; ', entry.data.name, remarks.length > 0 && [' (', line(...remarks), ')'], cautionsOf(entry)];
+  });
   return listingSection(
     t(`emergency.${name}.title`),
     listing,
-    list(listing.entries.map((entry) => item(entry, strong(entry.data.name)))),
+    list(
+      listing.entries.map((entry) => [line(strong(entry.data.name), ...conditionRemarks(entry)), cautionsOf(entry)]),
+    ),
     others.length > 0 && facts([{ label: t(`emergency.${name}.others`, { count: others.length }), value: others }]),
   );
 }
@@ -95,7 +96,7 @@ export function emergencyDocument(
     medicationsOnPaper(summary),
     stepsOnPaper(summary.steps),
     contacts(summary, homeCountry),
-    facts([{ label: fieldLabel('profile', 'preferredHospital'), value: hospital && strong(hospital) }]),
+    hospital && paragraph(line(fieldLabel('profile', 'preferredHospital'), strong(hospital))),
     insurance(summary),
     note(syncNote),
   ];

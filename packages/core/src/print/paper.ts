@@ -15,4 +15,4 @@ export function paperOf(country: string): Paper {
 }
 
 /** In points. The foot has room for the child's name and the page number. */
-export const MARGINS = { top: 40, right: 42, bottom: 56, left: 42 };
+export const MARGINS = { top: 36, right: 42, bottom: 54, left: 42 };

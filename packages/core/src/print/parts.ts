@@ -54,7 +54,7 @@ export function list(items: readonly Content[], { numbered = false } = {}): Html
 
 /** `widths` are percentages. Without them the columns share the page equally. */
 export function table(
-  headings: readonly string[],
+  headings: readonly Content[],
   rows: readonly (readonly Content[])[],
   widths: readonly number[] = [],
 ): Html {

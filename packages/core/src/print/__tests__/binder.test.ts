@@ -54,7 +54,11 @@ it.each(EXPORT_SECTIONS)('holds %s alone when it alone is ticked, and says that 
 });
 
 it('takes the journal from the first minute of the first day to the last minute of the last', async () => {
-  const entry = (note: string, date: string, time: string) => ({ category: 'symptom', note, occurredAt: instantAt(date, time) });
+  const entry = (note: string, date: string, time: string) => ({
+    category: 'symptom',
+    note,
+    occurredAt: instantAt(date, time),
+  });
   const binder = await samWith('journalEntry', [
     entry('before', '2026-12-30', '23:59'),
     entry('first', '2026-12-31', '00:00'),
@@ -84,9 +88,11 @@ it('says which medications are current, to come and no longer taken', async () =
 });
 
 it('gives a visit the status that the clock gives it', async () => {
-  const binder = await samWith('visit', [{ provider: 'Dr. Ahn', startsAt: '2027-01-01T10:00:00Z', status: 'upcoming' }]);
+  const binder = await samWith('visit', [
+    { provider: 'Dr. Ahn', startsAt: '2027-01-01T10:00:00Z', status: 'upcoming' },
+  ]);
   const { text } = await printed(binder, { sections: ['visit'] });
-  expect(text).toContain('Status Done');
+  expect(text).toContain('Status: Done');
   expect(text).not.toContain('Upcoming');
 });
 

@@ -5,7 +5,10 @@ import { html, pagesWithFeet, paperOf, section, table } from '..';
 
 const setup = { paper: paperOf('US'), today: '2027-01-06' };
 const pageFor = (name: string, more = {}) =>
-  pagesWithFeet({ title: name, profile: { name, dateOfBirth: '2019-03-02' }, body: html`${name}` }, { ...setup, ...more });
+  pagesWithFeet(
+    { title: name, profile: { name, dateOfBirth: '2019-03-02' }, body: html`${name}` },
+    { ...setup, ...more },
+  );
 
 it('treats every value as text, and markup that it made as markup', () => {
   expect(html`<p>${['<b> & "', html`<i>${1}</i>`, false, undefined, 0]}</p>`.markup).toBe(

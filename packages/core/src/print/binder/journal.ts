@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import type { Entry } from '../../summaries';
 import { html, type Content, type Html } from '../html';
 import { cautionsOf } from '../listing';
-import { line, note, subheading, table } from '../parts';
+import { line, subheading, table } from '../parts';
 
 /** Called between months with the share that is done. The work waits for it, so a screen can draw meanwhile. */
 export type OnProgress = (fraction: number) => Promise<void> | void;
@@ -20,7 +20,7 @@ function row(entry: Entry<'journalEntry'>): Content[] {
   return [
     `${formatDate(date)}, ${formatClockTime(time)}`,
     choiceLabel(category),
-    [words, note(measures), cautionsOf(entry)],
+    [line(words, measures), cautionsOf(entry)],
   ];
 }
 

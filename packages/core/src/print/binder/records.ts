@@ -1,19 +1,25 @@
 import { describeFields, type CountryCode, type DescribedField } from '../../format';
 import { titleOf, type Kind } from '../../records';
 import type { Entry } from '../../summaries';
-import type { Content, Html } from '../html';
+import { html, type Html } from '../html';
 import { cautionsOf } from '../listing';
-import { facts, line, subheading, together } from '../parts';
+import { line, paragraph, subheading } from '../parts';
+
+type LabelledValue = Pick<DescribedField, 'label' | 'value'>;
 
 export interface RecordLayout {
   /** Beside the title: what the fields alone do not make plain. */
   standing?: string;
   /** After the record's own fields. */
-  extra?: Pick<DescribedField, 'label' | 'value'>[];
+  extra?: LabelledValue[];
   without?: readonly string[];
 }
 
-/** Any record: its title over every field that is filled. */
+function labelled({ label, value }: LabelledValue): Html {
+  return html`<span class="label">${label}:</span> ${value}`;
+}
+
+/** Any record: its title, its short fields side by side, then its paragraphs. */
 export function recordOnPaper(
   entry: Entry<Kind>,
   homeCountry: CountryCode,
@@ -23,6 +29,12 @@ export function recordOnPaper(
   const fields = describeFields(entry.kind, entry.data, homeCountry);
   const titleField = fields.find(({ value }) => value === title);
   const shown = fields.filter((field) => field !== titleField && !without.includes(field.name));
-  const heading: Content = line(title, standing?.toUpperCase());
-  return together(subheading(heading), cautionsOf(entry), facts([...shown, ...extra]));
+  const short = [...shown.filter(({ type }) => type !== 'paragraph'), ...extra.filter(({ value }) => value)];
+  const content = [
+    subheading(line(title, standing?.toUpperCase())),
+    cautionsOf(entry),
+    paragraph(short.map((field) => html`<span class="field">${labelled(field)}</span> `)),
+    shown.filter(({ type }) => type === 'paragraph').map((field) => paragraph(labelled(field))),
+  ];
+  return html`<div class="record together">${content}</div>`;
 }

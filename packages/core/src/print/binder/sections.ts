@@ -2,10 +2,10 @@ import { calendarDateOf, type Instant } from '../../dates';
 import { sectionLabel, type ExportSection } from '../../exporting';
 import { choiceLabel, describeFields, fieldLabel, formatMoment, joinParts, type CountryCode } from '../../format';
 import { t } from '../../i18n';
-import { coverageOf } from '../../insurance';
+import { coverageOf, plansByCoverage } from '../../insurance';
 import { medicationStatus } from '../../medications';
 import type { AnyRecord, BinderRecord, Kind } from '../../records';
-import type { RecordList, Snapshot } from '../../store';
+import type { Snapshot } from '../../store';
 import { emergencySummary, entryOf, listingOf, reviewNote, type Entry, type Listing } from '../../summaries';
 import { visitStatus } from '../../visits';
 import { allergiesOnPaper } from '../allergies';
@@ -14,6 +14,8 @@ import { cautionsOf, listingSection } from '../listing';
 import { facts, note, section } from '../parts';
 import { stepsOnPaper } from '../steps';
 import { recordOnPaper, type RecordLayout } from './records';
+
+type PlainSection = Exclude<ExportSection, 'journalEntry'>;
 
 export interface BinderContext {
   /** Everything but the journal. */
@@ -83,7 +85,14 @@ function medications(current: Listing<'medication'>, context: BinderContext): Ht
   );
 }
 
-export function sectionOnPaper(kind: Exclude<ExportSection, 'journalEntry'>, context: BinderContext): Html {
+function inReadingOrder(kind: PlainSection, { records, profile, now }: BinderContext): BinderRecord[] {
+  if (kind === 'insurance')
+    return Object.values(plansByCoverage(records.insurance.records, calendarDateOf(now))).flat();
+  if (kind === 'document') return records.document.records.filter(({ id }) => id !== profile.data.photoKey);
+  return kind === 'assistantMessage' ? [...records[kind].records].reverse() : records[kind].records;
+}
+
+export function sectionOnPaper(kind: PlainSection, context: BinderContext): Html {
   const { records, profile, now, homeCountry } = context;
   const summary = (): ReturnType<typeof emergencySummary> => emergencySummary(records, calendarDateOf(now));
   if (kind === 'profile') return profileDetails(entryOf(profile, records.conflict.records), homeCountry);
@@ -91,10 +100,8 @@ export function sectionOnPaper(kind: Exclude<ExportSection, 'journalEntry'>, con
   if (kind === 'medication') return medications(summary().medications, context);
   if (kind === 'escalationStep') return stepsOnPaper(summary().steps);
 
-  const { records: all, unreadable }: RecordList<Kind> = records[kind];
-  const shown = all.filter(({ id }) => id !== profile.data.photoKey);
-  // A conversation reads from its start.
-  if (kind === 'assistantMessage') shown.reverse();
+  const shown = inReadingOrder(kind, context);
+  const { unreadable } = records[kind];
   const listing = listingOf<Kind>(kind, { records: shown, unreadable }, records.conflict.records, {
     whenEmpty: t('exporting.nothing'),
   });
