@@ -4,7 +4,7 @@ import { sameJson } from '../sync/merge';
 type Conflict = BinderRecord<'conflict'>;
 
 function linesOf(text: string): string[] {
-  return text.trim() === '' ? [] : text.trim().split(/[ \t]*\r?\n/);
+  return text.split('\n').map((line) => line.trim());
 }
 
 /** True of a line that was typed further. "5" is not the start of "50" or of "5.5", which are other numbers. */
@@ -24,9 +24,9 @@ export function holdsText(text: string, other: string): boolean {
 export function keepBoth(text: string, other: string): string {
   if (holdsText(text, other)) return text;
   if (holdsText(other, text)) return other;
-  const [lines, otherLines] = [linesOf(text), linesOf(other)];
-  const parting = otherLines.findIndex((line, index) => line !== lines[index]);
-  return `${text.trimEnd()}\n\n${otherLines.slice(parting).join('\n').trim()}`;
+  const lines = linesOf(text);
+  const parting = linesOf(other).findIndex((line, index) => line !== lines[index]);
+  return `${text.trimEnd()}\n\n${other.split('\n').slice(parting).join('\n').trim()}`;
 }
 
 export function lostTexts(conflicts: readonly Conflict[], field: string): string[] {
