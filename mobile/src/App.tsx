@@ -10,6 +10,7 @@ import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { LaunchFailure } from '@/components/LaunchFailure';
 import { Toast } from '@/components/Toast';
 import { colors } from '@/constants/theme';
+import { startFiles } from '@/files/start';
 import { queryClient, refreshQueriesOnChange } from '@/hooks/queryClient';
 import { linking } from '@/navigation/linking';
 import { RootStack } from '@/navigation/RootStack';
@@ -30,7 +31,7 @@ export function App(): ReactElement {
   useEffect(() => {
     restoreSession().catch(setFailure);
     void loadTypeface();
-    const stops = [refreshQueriesOnChange(), startClock(), startSync()];
+    const stops = [refreshQueriesOnChange(), startClock(), startSync(), startFiles()];
     return () => stops.forEach((stop) => stop());
   }, []);
 

@@ -26,5 +26,3 @@ async function addressOf({ mimeType, content }: OutgoingFile): Promise<string> {
 export async function shareFile(file: OutgoingFile): Promise<void> {
   Object.assign(document.createElement('a'), { href: await addressOf(file), download: file.name }).click();
 }
-
-export function clearSharedFiles(): void {}

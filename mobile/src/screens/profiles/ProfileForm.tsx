@@ -10,6 +10,8 @@ import { fieldsOf } from '@/forms/RecordField';
 import { RecordForm, type KindFormProps } from '@/forms/RecordForm';
 import type { ScreenProps } from '@/navigation/types';
 
+import { photoChanges, ProfilePhotoField } from '../documents/ProfilePhotoField';
+
 const Field = fieldsOf('profile');
 const BLOOD_TYPES = ['O+', 'A+', 'B+', 'AB+', 'O-', 'A-', 'B-', 'AB-'];
 
@@ -53,11 +55,13 @@ export function ProfileForm(props: KindFormProps<'profile'>): ReactElement {
     <RecordForm
       {...props}
       deletable={false}
+      alongside={({ photoKey }) => (record ? photoChanges(record, photoKey) : [])}
       complete={(entered) => withWeightDated(entered, record?.data, calendarDateOf(new Date()))}
     >
       <Basics />
       <Field name="weighedOn" hint={t('binder.profile.weighedOnHint')} />
       <Field name="bloodType" autoCapitalize="characters" suggestions={BLOOD_TYPES} />
+      {record && <ProfilePhotoField profile={record} />}
       <SectionLabel>{t('binder.profile.forResponders')}</SectionLabel>
       <Field name="baseline" hint={t('binder.profile.baselineHint')} />
       <Field name="avoid" hint={t('binder.profile.avoidHint')} />

@@ -1,5 +1,3 @@
-import { fileTypeFromBuffer } from 'file-type/core';
-
 import type { DOCUMENT_TYPES } from '../records';
 
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
@@ -20,6 +18,8 @@ const DOCUMENT_TYPE_OF: Record<string, DocumentType | undefined> = {
 
 /** The type by content, since names and reported types are often wrong. Undefined for what a binder does not take. */
 export async function documentTypeOf(bytes: Uint8Array): Promise<DocumentType | undefined> {
+  // Loaded at first use, so that the app's first screen does not carry it.
+  const { fileTypeFromBuffer } = await import('file-type/core');
   // An archive that is cut off after its beginning makes the detector throw.
   const found = await fileTypeFromBuffer(bytes.subarray(0, SNIFF_BYTES)).catch(() => undefined);
   return found && DOCUMENT_TYPE_OF[found.mime];

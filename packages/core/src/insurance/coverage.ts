@@ -1,8 +1,9 @@
 import type { CalendarDate } from '../dates';
-import type { RecordData } from '../records';
+import { INSURANCE_RANKS, type RecordData } from '../records';
 
 export type Coverage = 'current' | 'later' | 'past';
 
+type Rank = (typeof INSURANCE_RANKS)[number];
 type CoverageDates = Pick<RecordData<'insurance'>, 'startsOn' | 'endsOn'>;
 
 /** A plan covers both its first and its last day. */
@@ -20,4 +21,10 @@ export function plansByCoverage<Plan extends { data: CoverageDates }>(
   for (const plan of plans) groups[coverageOf(plan.data, today)].push(plan);
   groups.past.sort((one, other) => other.data.endsOn!.localeCompare(one.data.endsOn!));
   return groups;
+}
+
+/** The first rank that no current plan has, for a new plan to start with. */
+export function nextRank(plans: readonly { data: RecordData<'insurance'> }[], today: CalendarDate): Rank {
+  const taken = plansByCoverage(plans, today).current.map(({ data }) => data.rank);
+  return INSURANCE_RANKS.find((rank) => !taken.includes(rank)) ?? 'other';
 }

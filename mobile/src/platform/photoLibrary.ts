@@ -1,0 +1,21 @@
+import { File } from 'expo-file-system';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+
+import { discard, uriOf, type DeviceFile } from './deviceFile';
+import { temporaryFile } from './temporaryFiles';
+
+export const HAS_PHOTO_LIBRARY: boolean = true;
+
+/** Asks only to add photos, never to read them. The library tells the type by the extension of `name`. */
+export async function saveToPhotoLibrary(picture: DeviceFile, name: string): Promise<'saved' | 'denied'> {
+  const { granted } = await requestPermissionsAsync(true, []);
+  if (!granted) return 'denied';
+  const copy = temporaryFile(name);
+  try {
+    await new File(uriOf(picture)).copy(copy);
+    await Asset.create(copy.uri);
+    return 'saved';
+  } finally {
+    discard(copy);
+  }
+}

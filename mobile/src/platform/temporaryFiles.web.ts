@@ -1,0 +1,2 @@
+/** A browser keeps temporary files in memory. */
+export function clearTemporaryFiles(): void {}

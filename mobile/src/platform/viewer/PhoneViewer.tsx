@@ -1,0 +1,15 @@
+'use dom';
+
+// A web view that is loaded from a file can start no worker and fetch no chunk, so pdf.js runs in the page itself.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import type { DOMProps } from 'expo/dom';
+import type { ReactElement } from 'react';
+
+import { openPdf } from './openPdf';
+import type { ViewerProps } from './types';
+import { Viewer } from './Viewer';
+
+export default function PhoneViewer(props: ViewerProps & { dom?: DOMProps }): ReactElement {
+  return <Viewer {...props} openPdf={openPdf} />;
+}

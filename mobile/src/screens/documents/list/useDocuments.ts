@@ -1,0 +1,31 @@
+import { withoutProfilePhoto, type DocumentCategory } from '@care-binder/core/files';
+import { useMemo } from 'react';
+
+import { binder } from '@/db';
+import { useBinderQuery, usePagedRecords, useRecord, type PagedRecords } from '@/hooks/useBinder';
+
+export type CategoryCounts = Partial<Record<DocumentCategory, number>>;
+
+async function countByCategory(profileId: string): Promise<CategoryCounts> {
+  const [counts, profile] = await Promise.all([
+    binder.facetCounts(profileId, 'document'),
+    binder.get('profile', profileId),
+  ]);
+  const photo = profile?.data.photoKey ? await binder.get('document', profile.data.photoKey) : null;
+  return photo ? { ...counts, [photo.data.category]: (counts[photo.data.category] ?? 1) - 1 } : counts;
+}
+
+export function useCategoryCounts(profileId: string): CategoryCounts | undefined {
+  return useBinderQuery(['document', 'profile'], ['documentCounts', profileId], () => countByCategory(profileId)).data;
+}
+
+export function useDocuments(
+  profileId: string,
+  category: DocumentCategory | undefined,
+  search: string,
+): PagedRecords<'document'> {
+  const paged = usePagedRecords(profileId, 'document', { facet: category, search });
+  const { data: profile } = useRecord('profile', profileId);
+  const records = useMemo(() => withoutProfilePhoto(paged.records, profile?.data), [paged.records, profile]);
+  return { ...paged, records };
+}
