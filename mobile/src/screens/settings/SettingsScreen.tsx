@@ -14,6 +14,7 @@ import { useSettings } from '@/stores/settings';
 import { version } from '../../../package.json';
 import { LeaveButton } from '../account/LeaveButton';
 import { ServerRow } from '../account/ServerAddress';
+import { StorageSettings } from '../documents/StorageSettings';
 import { SubscriptionSettings } from '../subscription/SubscriptionSettings';
 import { useLastSynced } from '../sync/useLastSynced';
 import { countryName } from './countries';
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Row title={t('sync.title')} subtitle={lastSynced} onPress={() => navigation.navigate('Sync')} />
         <DownloadRow />
       </Group>
+      <StorageSettings />
       <Group label={t('account.settings.about')}>
         <Row title={t('account.disclaimer.title')} onPress={() => navigation.navigate('Disclaimer')} />
         <Row title={t('account.settings.version')} subtitle={version} />
