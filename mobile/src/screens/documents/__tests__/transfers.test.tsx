@@ -1,0 +1,56 @@
+import { create } from '@care-binder/core/records';
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+
+import { phone } from '@jest-support/fakes/expo-file-system';
+
+import { addFile, documents, factsOf, filesIn, goOnline, launch, pdf, sam, sync, tap } from './phone';
+
+const PORTAL = { status: 200, body: '<html>Welcome to the hospital’s Wi-Fi</html>' };
+
+test('a refusal, on which the phone’s upload resolves, is a failure with a retry', async () => {
+  await launch('documents');
+  await addFile('Letter.pdf', pdf);
+  const server = goOnline();
+  phone.answer = async () => ({ status: 403, body: JSON.stringify({ code: 'file_limit', message: 'No room.' }) });
+  await sync();
+  expect(await screen.findByText('Upload failed')).toBeOnTheScreen();
+
+  phone.answer = server.answer;
+  await tap('Retry upload');
+  expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+  expect(server.files.get((await documents())[0].id)).toEqual(pdf);
+});
+
+test('an upload that a Wi-Fi portal keeps answering never counts as done, and ends as failed', async () => {
+  await launch('documents');
+  await addFile('Letter.pdf', pdf);
+  goOnline();
+  phone.answer = jest.fn(async () => PORTAL);
+  await sync();
+
+  expect(await screen.findByText('Upload failed')).toBeOnTheScreen();
+  expect(phone.answer).toHaveBeenCalledTimes(5);
+  expect(filesIn('Documents')).toEqual([pdf]);
+});
+
+test('a download is kept only if it is the document, and leaves nothing in the cache', async () => {
+  const id = randomUUID();
+  const details = { title: 'Letter', category: 'letter', docDate: '2026-05-04', mimeType: 'application/pdf' };
+  await launch('documents', [create('document', id, sam, { ...details, ...factsOf(pdf) })]);
+  expect(await screen.findByText('Not uploaded yet')).toBeOnTheScreen();
+  const server = goOnline();
+  await sync();
+  server.receive(id, pdf);
+  await sync();
+
+  phone.answer = async () => PORTAL;
+  await tap(/^Letter Letter/);
+  expect(await screen.findByText(/What arrived wasn’t this document/)).toBeOnTheScreen();
+  expect(phone.files.size).toBe(0);
+
+  phone.answer = server.answer;
+  await tap('Try again');
+  await screen.findByTestId('web-view');
+  await waitFor(() => expect([...phone.files.values()]).toEqual([pdf]));
+});
