@@ -1,12 +1,7 @@
-import { wallTimeOf, type CalendarDate } from '@care-binder/core/dates';
 import { formatDate } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
-import type { BinderRecord } from '@care-binder/core/records';
+import { visitDate, type Visit } from '@care-binder/core/visits';
 
-export function dayOfVisit({ data }: BinderRecord<'visit'>): CalendarDate {
-  return wallTimeOf(data.startsAt, data.timeZone).date;
-}
-
-export function visitWords(visit: BinderRecord<'visit'>): string {
-  return t('documents.viewer.visit', { provider: visit.data.provider, date: formatDate(dayOfVisit(visit)) });
+export function visitWords({ data }: Visit): string {
+  return t('documents.viewer.visit', { provider: data.provider, date: formatDate(visitDate(data)) });
 }

@@ -22,7 +22,7 @@ export const heic = Uint8Array.from(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1h
 
 export const tap = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 export const documents = async () => (await binder.list(sam, 'document')).records;
-export const sync = () => act(() => syncNow());
+export const sync = () => act(() => syncNow().then(() => new Promise((next) => setImmediate(next))));
 export const filesIn = (folder) =>
   [...phone.files].filter(([uri]) => uri.includes(`/${folder}/`)).map(([, bytes]) => bytes);
 export const factsOf = (bytes) => ({

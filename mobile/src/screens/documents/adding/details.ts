@@ -1,12 +1,12 @@
 import { calendarDateOf } from '@care-binder/core/dates';
 import { DOCUMENT_CATEGORIES, problemsOf, type Problems } from '@care-binder/core/records';
+import { visitDate } from '@care-binder/core/visits';
 
 import type { DocumentDetails } from '@/files/drafts';
 import { toData, toFormValues, type FormValues } from '@/forms/formValues';
 import { useRecord } from '@/hooks/useBinder';
 
 import type { AddingParams } from '../routes';
-import { dayOfVisit } from '../visitWords';
 
 /** What a new document's form starts with. Undefined while its visit is being read. */
 export function useStartingValues({ visitId, category }: AddingParams): FormValues | undefined {
@@ -15,7 +15,7 @@ export function useStartingValues({ visitId, category }: AddingParams): FormValu
   const today = calendarDateOf(new Date());
   return toFormValues('document', {
     category: DOCUMENT_CATEGORIES.find((one) => one === category) ?? 'other',
-    docDate: visit && dayOfVisit(visit) < today ? dayOfVisit(visit) : today,
+    docDate: visit && visitDate(visit.data) < today ? visitDate(visit.data) : today,
     visitId: visit?.id,
   });
 }
