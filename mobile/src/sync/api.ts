@@ -1,4 +1,4 @@
-import { createApi, isRefusal, type Api } from '@care-binder/core/api';
+import { createApi, isRefusal, refusalMessage, RefusedError, type Api } from '@care-binder/core/api';
 
 import { useSettings } from '@/stores/settings';
 
@@ -22,6 +22,8 @@ export function apiWith(token: string | null): Api {
 async function inSession<Reply>(call: (client: Api) => Promise<Reply>): Promise<Reply> {
   const token = await readToken();
   try {
+    // Without a token the address may be another server's, which must not be sent any record.
+    if (!token) throw new RefusedError(401, { code: 'session_expired', message: refusalMessage('session_expired') });
     return await call(apiWith(token));
   } catch (error) {
     // A late answer about an earlier session must not end this one, let alone wipe its binder.
@@ -36,7 +38,8 @@ async function inSession<Reply>(call: (client: Api) => Promise<Reply>): Promise<
 export const api: Omit<Api, 'signUp' | 'signIn'> = {
   health: () => apiWith(null).health(),
   requestReset: (body) => apiWith(null).requestReset(body),
-  confirmReset: (body) => inSession((client) => client.confirmReset(body)),
+  // The token, even an expired one, tells the server which device not to erase.
+  confirmReset: async (body) => apiWith(await readToken()).confirmReset(body),
   changePassword: (body) => inSession((client) => client.changePassword(body)),
   signOut: () => inSession((client) => client.signOut()),
   deleteAccount: (body) => inSession((client) => client.deleteAccount(body)),
