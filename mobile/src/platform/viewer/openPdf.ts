@@ -1,4 +1,10 @@
-import { getDocument, PDFDataRangeTransport, type PDFPageProxy, type PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  getDocument,
+  PDFDataRangeTransport,
+  VerbosityLevel,
+  type PDFPageProxy,
+  type PDFWorker,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { resourceFactory } from './pdfResources';
 import { CHUNK_BYTES, readBytes } from './readBytes';
@@ -40,6 +46,7 @@ export async function openPdf(props: ViewerProps, signal: AbortSignal, worker?: 
     disableAutoFetch: true,
     disableStream: true,
     isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
     WasmFactory: Resources,
     StandardFontDataFactory: Resources,
     CMapReaderFactory: Resources,

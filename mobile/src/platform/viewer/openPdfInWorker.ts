@@ -1,4 +1,4 @@
-import { PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { openPdf } from './openPdf';
 import type { OpenPaper } from './types';
@@ -6,6 +6,9 @@ import type { OpenPaper } from './types';
 let worker: PDFWorker | undefined;
 
 export const openPdfInWorker: OpenPaper = (props, signal) => {
-  worker ??= PDFWorker.create({ port: new Worker(new URL('./pdfWorker', window.location.href)) });
+  worker ??= PDFWorker.create({
+    port: new Worker(new URL('./pdfWorker', window.location.href)),
+    verbosity: VerbosityLevel.ERRORS,
+  });
   return openPdf(props, signal, worker);
 };

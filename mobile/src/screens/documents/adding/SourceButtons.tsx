@@ -32,6 +32,7 @@ export function SourceButtons({
           icon={SOURCE_ICONS[source]}
           label={t(`documents.sources.short.${source}`)}
           spokenLabel={t('common.form.part', { label: purpose, part: t(`documents.sources.short.${source}`) })}
+          disabled={intake.isBusy}
           onPress={() => intake.choose(source)}
         />
       ))}

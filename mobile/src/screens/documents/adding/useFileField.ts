@@ -1,3 +1,4 @@
+import { t } from '@care-binder/core/i18n';
 import { useController } from 'react-hook-form';
 
 import { closeDraft, draftFile, draftPhoto } from '@/files/drafts';
@@ -17,11 +18,19 @@ interface FileField {
 export function useFileField(name: string, options: { photoSize: PictureSize; takesOnlyPhotos?: boolean }): FileField {
   const { field } = useController({ name });
   const cleanUp = useCleanUp();
+  const id = typeof field.value === 'string' ? field.value : undefined;
   const intake = useIntake(async ({ file }, source) => {
     const isPhoto = source !== 'files' || options.takesOnlyPhotos;
-    const { id } = await (isPhoto ? draftPhoto(file, PICTURE_SIZES[options.photoSize]) : draftFile(file));
-    cleanUp(() => closeDraft(id));
-    field.onChange(id);
+    let linked = id;
+    // Meanwhile the form will not save, which would leave the file out unnoticed.
+    field.onChange({ problem: t('documents.add.wait') });
+    try {
+      const draft = await (isPhoto ? draftPhoto(file, PICTURE_SIZES[options.photoSize]) : draftFile(file));
+      cleanUp(() => closeDraft(draft.id));
+      linked = draft.id;
+    } finally {
+      field.onChange(linked ?? null);
+    }
   }, false);
-  return { id: field.value ?? undefined, intake, clear: () => field.onChange(null) };
+  return { id, intake, clear: () => field.onChange(null) };
 }
