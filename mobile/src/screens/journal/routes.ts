@@ -1,5 +1,15 @@
 import type { Area } from '@/navigation/area';
 
-export type JournalParams = object;
+import { JournalEntryForm } from './JournalEntryForm';
+import { JournalScreen } from './JournalScreen';
+import { TrendsScreen } from './TrendsScreen';
 
-export const journalArea: Area<JournalParams> = { routes: {} };
+export interface JournalParams {
+  Trends: { profileId: string };
+}
+
+export const journalArea: Area<JournalParams> = {
+  routes: { Trends: { path: 'profiles/:profileId/trends', screen: () => TrendsScreen } },
+  tabs: { Journal: () => JournalScreen },
+  kinds: { journalEntry: { form: () => JournalEntryForm } },
+};

@@ -1,0 +1,107 @@
+import { calendarDateOf } from '@care-binder/core/dates';
+import { choiceLabel, formatDay, kindLabel } from '@care-binder/core/format';
+import { t } from '@care-binder/core/i18n';
+import { JOURNAL_CATEGORIES, type BinderRecord } from '@care-binder/core/records';
+import type { JournalCategory } from '@care-binder/core/summaries';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import type { FlatList } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip, ChipBar } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { ReadState } from '@/components/ReadState';
+import { Row } from '@/components/Row';
+import { ListScreen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { kindIcons } from '@/constants/kindIcons';
+import { usePagedRecords } from '@/hooks/useBinder';
+import { useRecordLinks } from '@/hooks/useRecordLinks';
+import type { ProfileProps } from '@/navigation/area';
+import { useToday } from '@/stores/clock';
+import { useSyncStatus } from '@/stores/syncStatus';
+
+import { ProfileHeader } from '../records/ProfileHeader';
+import { JournalRow } from './JournalRow';
+
+type Entry = BinderRecord<'journalEntry'>;
+
+export function JournalScreen({ profileId }: ProfileProps): ReactElement {
+  const [category, setCategory] = useState<JournalCategory>();
+  const entries = usePagedRecords(profileId, 'journalEntry', { facet: category });
+  const { records, unreadable } = entries;
+  const isSynced = useSyncStatus(({ firstSyncDone }) => firstSyncDone);
+  const navigation = useNavigation();
+  const { add, open } = useRecordLinks();
+  const today = useToday();
+  const list = useRef<FlatList<Entry>>(null);
+
+  const isEmpty = isSynced && !entries.isPending && !entries.isError && records.length + unreadable === 0;
+  const addEntry = {
+    label: kindLabel('journalEntry', 'add'),
+    onPress: () => add(profileId, 'journalEntry', { category }),
+  };
+
+  function filterBy(chosen?: JournalCategory): void {
+    setCategory(chosen);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function dayHeading(entry: Entry, previous?: Entry): string | undefined {
+    const day = calendarDateOf(entry.data.occurredAt);
+    return previous && calendarDateOf(previous.data.occurredAt) === day ? undefined : formatDay(day, today);
+  }
+
+  return (
+    <ListScreen
+      ref={list}
+      header={<ProfileHeader profileId={profileId} title={t('common.tabs.Journal')} />}
+      pinned={
+        <ChipBar label={t('journal.filter')}>
+          <Chip label={t('common.all')} chosen={!category} onPress={() => filterBy()} />
+          {JOURNAL_CATEGORIES.map((each) => (
+            <Chip key={each} label={choiceLabel(each)} chosen={each === category} onPress={() => filterBy(each)} />
+          ))}
+        </ChipBar>
+      }
+      add={isEmpty || entries.isPending ? undefined : addEntry}
+      data={records}
+      initialNumToRender={5}
+      onEndReached={entries.loadMore}
+      ListHeaderComponent={
+        <Stack>
+          <ReadState query={entries} unreadable={unreadable} />
+          {records.length > 0 && (
+            <Card flush>
+              <Row
+                icon="bar-chart-2"
+                title={t('journal.trends.title')}
+                subtitle={t('journal.trends.hint')}
+                onPress={() => navigation.navigate('Trends', { profileId })}
+              />
+            </Card>
+          )}
+        </Stack>
+      }
+      ListEmptyComponent={
+        isEmpty ? (
+          <EmptyState
+            icon={kindIcons.journalEntry}
+            title={
+              category
+                ? t('journal.noneOfCategory', { category: choiceLabel(category).toLowerCase() })
+                : t('journal.emptyTitle')
+            }
+            hint={t('journal.emptyHint')}
+          >
+            <Button icon="plus" {...addEntry} />
+          </EmptyState>
+        ) : null
+      }
+      renderItem={({ item, index }) => (
+        <JournalRow entry={item} heading={dayHeading(item, records[index - 1])} onOpen={open} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { CalendarDate } from '@care-binder/core/dates';
+import { choiceLabel, formatDay, joinParts } from '@care-binder/core/format';
+import { t } from '@care-binder/core/i18n';
+import { JOURNAL_CATEGORIES } from '@care-binder/core/records';
+import { recentJournalQuery, trendOf, type TrendDay } from '@care-binder/core/summaries';
+import type { ReactElement } from 'react';
+
+import { Group } from '@/components/Card';
+import { ReadState } from '@/components/ReadState';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { useRecords } from '@/hooks/useBinder';
+import type { ScreenProps } from '@/navigation/types';
+import { useToday } from '@/stores/clock';
+
+import { ProfileHeader } from '../records/ProfileHeader';
+import { ChartCard } from './ChartCard';
+import { severitySeries, sleepSeries } from './series';
+
+export function TrendsScreen({ route }: ScreenProps<'Trends'>): ReactElement {
+  const { profileId } = route.params;
+  const today = useToday();
+  const entries = useRecords(profileId, 'journalEntry', recentJournalQuery(today));
+  return (
+    <Screen header={<ProfileHeader profileId={profileId} title={t('journal.trends.title')} />}>
+      <ReadState query={entries} unreadable={entries.data?.unreadable} />
+      {entries.data && <Trends days={trendOf(entries.data.records, today)} today={today} />}
+    </Screen>
+  );
+}
+
+function Trends({ days, today }: { days: TrendDay[]; today: CalendarDate }): ReactElement {
+  const dates = days.map(({ date }) => date);
+  const mostSleep = Math.max(12, ...days.map(({ sleepHours = 0 }) => sleepHours));
+  return (
+    <>
+      <ChartCard
+        title={t('journal.trends.severity')}
+        hint={t('journal.trends.severityHint')}
+        emptyText={t('journal.trends.noSeverity')}
+        dates={dates}
+        series={severitySeries(days)}
+        max={10}
+      />
+      <ChartCard
+        title={t('journal.trends.sleep')}
+        hint={t('journal.trends.sleepHint')}
+        emptyText={t('journal.trends.noSleep')}
+        dates={dates}
+        series={sleepSeries(days)}
+        max={Math.ceil(mostSleep / 4) * 4}
+      />
+      <Group label={t('journal.trends.days')}>
+        {[...days].reverse().map((day) => (
+          <Row key={day.date} title={formatDay(day.date, today)} subtitle={inWords(day)} />
+        ))}
+      </Group>
+    </>
+  );
+}
+
+function inWords({ severity, sleepHours }: TrendDay): string {
+  const severities = JOURNAL_CATEGORIES.filter((category) => category in severity).map((category) =>
+    t('journal.trends.dayValue', { category: choiceLabel(category), value: severity[category] }),
+  );
+  const sleep = sleepHours !== undefined && t('journal.slept', { value: sleepHours });
+  return joinParts(...severities, sleep) || t('journal.trends.nothing');
+}
