@@ -1,4 +1,5 @@
 import { calendarDateOf, shiftDate, startOfDate, utcInstant, type CalendarDate } from '../dates';
+import { roundTo } from '../format';
 import type { RecordData } from '../records';
 import type { RecordQuery } from '../store';
 
@@ -31,8 +32,7 @@ export function trendOf(entries: readonly { data: Entry }[], today: CalendarDate
     if (!day) continue;
     const { category, severity, sleepHours } = data;
     if (severity !== undefined) day.severity[category] = Math.max(severity, day.severity[category] ?? 0);
-    // Rounded, so that 0.1 + 0.2 reads 0.3.
-    if (sleepHours !== undefined) day.sleepHours = Math.round(((day.sleepHours ?? 0) + sleepHours) * 100) / 100;
+    if (sleepHours !== undefined) day.sleepHours = roundTo(2, (day.sleepHours ?? 0) + sleepHours);
   }
   return [...days.values()];
 }
