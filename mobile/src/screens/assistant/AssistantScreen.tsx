@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { Frame, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLeaveGuard } from '@/forms/useLeaveGuard';
@@ -26,13 +26,7 @@ export function AssistantScreen({ profileId }: ProfileProps): ReactElement {
   useLeaveGuard(isSubscribed && chat.draft.trim() !== '');
 
   const header = <ProfileHeader profileId={profileId} title={t('common.tabs.Assistant')} />;
-  if (!isSubscribed) {
-    return (
-      <Frame header={header}>
-        <Paywall reason="assistant" />
-      </Frame>
-    );
-  }
+  if (!isSubscribed) return <Paywall reason="assistant" header={header} />;
   return (
     <Screen
       header={header}

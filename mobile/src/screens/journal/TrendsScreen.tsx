@@ -4,11 +4,13 @@ import { t } from '@care-binder/core/i18n';
 import { JOURNAL_CATEGORIES } from '@care-binder/core/records';
 import { recentJournalQuery, trendOf, type TrendDay } from '@care-binder/core/summaries';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Group } from '@/components/Card';
+import { Card, SectionLabel } from '@/components/Card';
+import { Fact } from '@/components/Fact';
 import { ReadState } from '@/components/ReadState';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
 import { useRecords } from '@/hooks/useBinder';
 import type { ScreenProps } from '@/navigation/types';
 import { useToday } from '@/stores/clock';
@@ -50,11 +52,16 @@ function Trends({ days, today }: { days: TrendDay[]; today: CalendarDate }): Rea
         series={sleepSeries(days)}
         max={Math.ceil(mostSleep / 4) * 4}
       />
-      <Group label={t('journal.trends.days')}>
-        {[...days].reverse().map((day) => (
-          <Row key={day.date} title={formatDay(day.date, today)} subtitle={inWords(day)} />
-        ))}
-      </Group>
+      <SectionLabel>{t('journal.trends.days')}</SectionLabel>
+      <Card>
+        <Stack role="list" aria-label={t('journal.trends.days')}>
+          {[...days].reverse().map((day) => (
+            <View key={day.date} accessible role="listitem">
+              <Fact label={formatDay(day.date, today)} value={inWords(day)} />
+            </View>
+          ))}
+        </Stack>
+      </Card>
     </>
   );
 }
