@@ -24,10 +24,7 @@ beforeEach(async () => {
   await screen.findByText('Get ready for what’s next');
 });
 
-afterEach(() => {
-  ask.mockRestore();
-  jest.useRealTimers();
-});
+afterEach(() => ask.mockRestore());
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
@@ -78,9 +75,11 @@ test('a reply that arrives late leaves the emergency text on the screen', async 
 
 test('a slow call offers a retry, and the two answers are stored once', async () => {
   const held = holdReply();
-  jest.useFakeTimers({ advanceTimers: true });
+  const timers = jest.spyOn(globalThis, 'setTimeout');
   await send('What should I ask?');
-  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  const [turnSlow] = timers.mock.calls.find(([, delay]) => delay === 20_000);
+  timers.mockRestore();
+  act(turnSlow);
   expect(screen.getByText(/taking longer than usual/)).toBeOnTheScreen();
 
   await press('Try again');
