@@ -177,3 +177,21 @@ describe('syncing', () => {
     expect(await replica.recordCount()).toBe(1);
   });
 });
+
+test('"Download all my data" syncs, downloads to a file and opens the share sheet', async () => {
+  const { phone } = jest.requireMock('expo-file-system');
+  const { shared } = jest.requireMock('expo-sharing');
+  const zip = Uint8Array.from([0x50, 0x4b, 5, 6]);
+  const answer = jest.spyOn(phone, 'answer').mockResolvedValue({ status: 200, body: zip });
+  const serverTime = new Date().toISOString();
+  replies['https://binder.example/sync'] = { results: [], changes: [], cursor: '1', more: false, serverTime };
+  await renderApp({ path: '/settings' });
+  await press(/Download all my data/);
+
+  await waitFor(() => expect(shared).toMatchObject([{ mimeType: 'application/zip', bytes: zip }]));
+  expect(shared[0].name).toMatch(/^care-binder-.*\.zip$/);
+  expect(answer).toHaveBeenCalledWith({
+    url: 'https://binder.example/account/export',
+    headers: { Authorization: 'Bearer test-token' },
+  });
+});
