@@ -12,13 +12,20 @@ const SEEDING_DEVICE = 'seeding';
 
 /** An account as another device sees it, through the HTTP API. */
 export class Account {
-  readonly email = `${randomUUID()}@example.com`;
   readonly password = 'correct horse battery';
   readonly api: Api;
-  token = '';
 
-  constructor(readonly server: Pick<Server, 'url'>) {
+  constructor(
+    readonly server: Pick<Server, 'url'>,
+    readonly email = `${randomUUID()}@example.com`,
+    public token = '',
+  ) {
     this.api = createApi({ baseUrl: server.url, token: () => this.token });
+  }
+
+  /** The same account and session, reached through another server. */
+  at(server: Pick<Server, 'url'>): Account {
+    return new Account(server, this.email, this.token);
   }
 
   async signUp(): Promise<this> {

@@ -12,7 +12,8 @@ interface Fixtures {
   serverSettings: Settings | undefined;
   /** Running when the test begins. It may be stopped, killed and started again. */
   server: Server;
-  /** A further server, removed after the test. */
+  /** A further server, not yet started, and removed after the test. */
+  newServer: (settings?: Settings, cli?: string) => Server;
   startServer: (settings?: Settings) => Promise<Server>;
   /** Signed up and empty. */
   account: Account;
@@ -41,15 +42,17 @@ export const test = base.extend<Fixtures, { sharedServer: Server }>({
     { scope: 'worker' },
   ],
 
-  startServer: async ({}, use) => {
+  newServer: async ({}, use) => {
     const servers: Server[] = [];
-    await use((settings) => {
-      const server = new Server(settings);
+    await use((settings, cli) => {
+      const server = new Server(settings, cli);
       servers.push(server);
-      return server.start();
+      return server;
     });
     await Promise.all(servers.map((server) => server.dispose()));
   },
+
+  startServer: ({ newServer }, use) => use((settings) => newServer(settings).start()),
 
   server: [
     async ({ sharedServer, serverSettings, startServer }, use) => {

@@ -14,6 +14,7 @@ export type TabState = 'running' | 'waiting' | 'parked';
 export const useTabState = create<TabState>(() => (isParkedAddress(location.href) ? 'parked' : 'running'));
 
 let turn: Promise<void> | undefined;
+let mayBeParked = false;
 
 const untilThePageGoes = (): Promise<never> => new Promise(() => {});
 
@@ -25,6 +26,7 @@ export function databaseTurn(): Promise<void> {
 function takeTurn(): Promise<void> {
   if (!window.isSecureContext || useTabState.getState() === 'parked') return untilThePageGoes();
   watchTyping();
+  silenceFormsWhenParking();
   navigator.locks.request(NEWEST_TAB_LOCK, { steal: true }, untilThePageGoes).catch(park);
 
   let hasTurn = false;
@@ -47,11 +49,21 @@ function takeTurn(): Promise<void> {
   });
 }
 
+/** A form's "Leave this page?" would keep the other tab waiting, perhaps for Emergency. */
+function silenceFormsWhenParking(): void {
+  // Added at launch, because a window's listeners run in the order in which they were added.
+  window.addEventListener('beforeunload', (event) => mayBeParked && event.stopImmediatePropagation(), {
+    capture: true,
+  });
+  // A frozen tab is parked by the service worker, with no warning.
+  document.addEventListener('freeze', () => (mayBeParked = true));
+  document.addEventListener('visibilitychange', () => (mayBeParked &&= document.hidden));
+}
+
 /** SQLite holds its files until the page goes, and a new page also forgets an account that may change meanwhile. */
 function park(): void {
   keepUnsavedText();
-  // A form's "Leave this page?" would keep the other tab waiting, perhaps for Emergency.
-  window.addEventListener('beforeunload', (event) => event.stopImmediatePropagation(), { capture: true });
+  mayBeParked = true;
   location.replace(parkedAddress(location.href));
 }
 
