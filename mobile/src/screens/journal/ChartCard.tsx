@@ -9,9 +9,9 @@ import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { column, space } from '@/constants/theme';
-import { useLazyModule } from '@/hooks/useLazyModule';
 
 import type { TrendChartProps } from './TrendChart';
+import { useChartCode } from './useChartCode';
 
 interface ChartCardProps extends Pick<TrendChartProps, 'dates' | 'series' | 'max'> {
   title: string;
@@ -25,11 +25,11 @@ const HEIGHT = 150;
 const MARGINS = 4 * space.lg + 2;
 
 export function ChartCard({ title, hint, emptyText, ...chart }: ChartCardProps): ReactElement {
-  const code = useLazyModule('chart', () => import('./TrendChart'));
   const { left, right } = useSafeAreaInsets();
   // Worked out, since measuring would cost a frame with no chart in it.
   const width = Math.min(useWindowDimensions().width - left - right, column.maxWidth) - MARGINS;
   const isEmpty = chart.series.length === 0;
+  const code = useChartCode(!isEmpty);
   return (
     <Card>
       <Stack gap="none">

@@ -24,6 +24,7 @@ import { useSyncStatus } from '@/stores/syncStatus';
 
 import { ProfileHeader } from '../records/ProfileHeader';
 import { JournalRow } from './JournalRow';
+import { useChartCode } from './useChartCode';
 
 type Entry = BinderRecord<'journalEntry'>;
 
@@ -36,6 +37,7 @@ export function JournalScreen({ profileId }: ProfileProps): ReactElement {
   const { add, open } = useRecordLinks();
   const today = useToday();
   const list = useRef<FlatList<Entry>>(null);
+  useChartCode(records.length > 0);
 
   const isEmpty = isSynced && !entries.isPending && !entries.isError && records.length + unreadable === 0;
   const addEntry = {
