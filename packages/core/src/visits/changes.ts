@@ -1,4 +1,5 @@
 import { calendarDateOf, shiftDate, startOfDate, utcInstant, type CalendarDate, type Instant } from '../dates';
+import { withoutProfilePhoto } from '../files';
 import { choiceLabel, formatDate, joinParts, kindLabel } from '../format';
 import { t } from '../i18n';
 import { dosingOf, type Medication } from '../medications';
@@ -126,9 +127,9 @@ export async function readChanges(binder: Binder, visit: Visit, now: Instant): P
     ),
     group(
       'document',
-      documents.records
-        .filter(({ id }) => id !== profile.records[0]?.data.photoKey)
-        .map((document) => entryOf(document, document.data.docDate, choiceLabel(document.data.category))),
+      withoutProfilePhoto(documents.records, profile.records[0]?.data).map((document) =>
+        entryOf(document, document.data.docDate, choiceLabel(document.data.category)),
+      ),
     ),
   ];
 

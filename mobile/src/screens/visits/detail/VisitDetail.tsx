@@ -10,6 +10,7 @@ import { AfterVisit } from './AfterVisit';
 import { Booking } from './Booking';
 import { LastTime } from './LastTime';
 import { VisitCard } from './VisitCard';
+import { VisitDocuments } from './VisitDocuments';
 import { VisitQuestions } from './VisitQuestions';
 import { VisitText } from './VisitText';
 
@@ -25,6 +26,7 @@ export function VisitDetail({ record: visit }: { record: Visit }): ReactElement 
       <VisitText visit={visit} field="nextSteps" lines={2} />
       {/* Under the notes, so that it never pushes them from under a finger. */}
       <Group>{conflict && <ConflictRow conflict={conflict} />}</Group>
+      <VisitDocuments visit={visit} />
       <AfterVisit visit={visit} />
       <Booking visit={visit} />
     </RecordDetail>
