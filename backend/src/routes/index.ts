@@ -1,0 +1,11 @@
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { documentRoutes } from './documents';
+import { entitlementRoutes } from './entitlement';
+import { healthRoutes } from './health';
+import type { Routes } from './routes';
+import { syncRoutes } from './sync';
+
+export const OPEN_ROUTES: Routes[] = [healthRoutes, authRoutes];
+
+export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes, syncRoutes, documentRoutes, entitlementRoutes];

@@ -1,0 +1,64 @@
+import type { SyncRecord } from '@care-binder/core/api';
+
+import type { Services } from '..';
+import { Refusal } from '../../errors';
+import type { Subscription } from '../entitlement';
+import { missingAccount } from '../sessions';
+
+/** Small changes can name large records. Past this much, a 413 makes the device halve its batch. */
+const MOST_BYTES_READ = 16 * 1024 * 1024;
+
+/** An account, and some of its records, as of one moment. */
+export interface Account extends Subscription {
+  userId: string;
+  counter: number;
+  mark: string;
+  recordCount: number;
+  profileCount: number;
+  /** Whether the mark that was asked about is one of this account's. */
+  knowsMark: boolean;
+  records: Map<string, SyncRecord>;
+}
+
+const READ = `
+  SELECT id AS "userId", counter::float8, mark, record_count AS "recordCount", profile_count AS "profileCount",
+    subscribed, subscribed_until AS "subscribedUntil",
+    $3 IN (mark, '') OR EXISTS (SELECT FROM marks WHERE user_id = $1 AND mark = $3) AS "knowsMark",
+    (SELECT string_agg(CASE WHEN bytes <= ${MOST_BYTES_READ} THEN body ELSE 'null' END, ',') FROM (
+      SELECT body, sum(octet_length(body)) OVER () AS bytes
+      FROM records WHERE user_id = $1 AND id = ANY (string_to_array($2, ',')::uuid[])
+    ) named) AS bodies
+  FROM users WHERE id = $1`;
+
+export async function readAccount(services: Services, userId: string, ids: string[], mark = ''): Promise<Account> {
+  const [row] = await services.db.query<Omit<Account, 'records'> & { bodies: string | null }>(READ, [
+    userId,
+    ids.join(),
+    mark,
+  ]);
+  if (!row) throw await missingAccount(services, userId);
+  const { bodies, ...account } = row;
+  if (bodies?.startsWith('null')) throw new Refusal('too_large');
+  const records = JSON.parse(`[${bodies ?? ''}]`) as SyncRecord[];
+  return { ...account, records: new Map(records.map((record) => [record.id, record])) };
+}
+
+/** Another instance wrote to the account between a read and its commit. */
+export class Overtaken extends Error {}
+
+/** Runs a read, a decision and a commit, and runs them again if overtaken. Some writer always gets through. */
+export function untilCommitted<Result>(
+  services: Services,
+  userId: string,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  return services.inTurn(userId, async () => {
+    for (;;) {
+      try {
+        return await attempt();
+      } catch (error) {
+        if (!(error instanceof Overtaken)) throw error;
+      }
+    }
+  });
+}

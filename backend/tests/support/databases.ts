@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import { PGlite } from '@electric-sql/pglite';
+import pg from 'pg';
+
+import { TABLES, type Database } from '../../src/db/database';
+import { migrate } from '../../src/db/migrate';
+import { databaseOn, START_PARAMS } from '../../src/db/pglite';
+import { openPostgres } from '../../src/db/postgres';
+import type { Log } from '../../src/log';
+
+/** Set it to run the same tests on PostgreSQL. Its user must be able to create databases. */
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+export async function queryOnce(url: string, statement: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return client.query(statement).finally(() => client.end());
+}
+
+/** A database of its own on the test server, so that test files can run side by side. */
+export async function createPostgresDatabase() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await queryOnce(POSTGRES_URL!, `CREATE DATABASE ${name}`);
+  const url = new URL(POSTGRES_URL!);
+  url.pathname = name;
+  return { url: url.href, drop: () => queryOnce(POSTGRES_URL!, `DROP DATABASE ${name} WITH (FORCE)`) };
+}
+
+async function openEmpty(log: Log): Promise<Database> {
+  if (!POSTGRES_URL) return databaseOn(await PGlite.create({ startParams: START_PARAMS }));
+  const { url, drop } = await createPostgresDatabase();
+  const db = openPostgres(url, log);
+  return { ...db, close: () => db.close().finally(drop) };
+}
+
+/** PostgreSQL if there is one for tests, and otherwise PGlite in memory. */
+export async function openTestDatabase(log: Log): Promise<Database> {
+  const db = await openEmpty(log);
+  await migrate(db);
+  return db;
+}
+
+/** Every table's rows as JSON text. */
+export type Snapshot = Record<(typeof TABLES)[number], string>;
+
+export async function takeSnapshot(db: Database): Promise<Snapshot> {
+  const columns = TABLES.map((table) => `(SELECT coalesce(json_agg(row), '[]')::text FROM ${table} row) AS ${table}`);
+  return (await db.query<Snapshot>(`SELECT ${columns.join()}`))[0]!;
+}
+
+export async function restoreSnapshot(db: Database, snapshot: Snapshot): Promise<void> {
+  await db.transaction(async (sql) => {
+    await sql.script(TABLES.map((table) => `DELETE FROM ${table};`).join(''));
+    for (const table of TABLES.filter((each) => snapshot[each] !== '[]'))
+      await sql.query(`INSERT INTO ${table} SELECT * FROM json_populate_recordset(null::${table}, $1::text::json)`, [
+        snapshot[table],
+      ]);
+  });
+}
