@@ -63,9 +63,6 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
 
 export function registerErrors(app: FastifyInstance): void {
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler(async () => {
-    throw new Refusal('not_found');
-  });
   if (app.log.level !== 'debug') return;
   app.addHook('onResponse', async ({ method, routeOptions, log }, { statusCode, elapsedTime }) => {
     log.debug({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'Answered');

@@ -18,12 +18,11 @@ function isAppPath({ method, url, headers }: FastifyRequest): boolean {
 
 /** Serves the browser build, and its page for every path of the app's own. */
 export async function registerWebApp(app: FastifyInstance, { folder }: { folder: string }): Promise<void> {
-  if (!existsSync(join(folder, 'index.html'))) {
-    app.log.warn(`There is no browser app in ${folder}, so only the API is served`);
-    return;
-  }
+  const isBuilt = (): boolean => existsSync(join(folder, 'index.html'));
+  if (!isBuilt()) app.log.warn(`There is no browser app in ${folder}, so only the API is served`);
   await app.register(staticFiles, {
     root: folder,
+    suppressWarning: true,
     preCompressed: true,
     cacheControl: false,
     dotfiles: 'ignore',
@@ -34,7 +33,7 @@ export async function registerWebApp(app: FastifyInstance, { folder }: { folder:
     },
   });
   app.setNotFoundHandler(async (request, reply) => {
-    if (!isAppPath(request) || !existsSync(join(folder, 'index.html'))) throw new Refusal('not_found');
+    if (!isAppPath(request) || !isBuilt()) throw new Refusal('not_found');
     return reply.code(200).sendFile('index.html');
   });
 }
