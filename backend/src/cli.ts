@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import dotenv from 'dotenv';
 
+import { demoCommand } from './commands/demo';
 import { entitlementCommand } from './commands/entitlement';
 import { serveCommand } from './commands/serve';
 import { OperatorError } from './errors';
@@ -15,6 +16,7 @@ const program = new Command('care-binder')
   .description('The Care Binder server. Settings come from the environment or a .env file.')
   .version(VERSION)
   .addCommand(serveCommand, { isDefault: true })
+  .addCommand(demoCommand)
   .addCommand(entitlementCommand);
 
 try {

@@ -1,7 +1,9 @@
+import { addDemoAccount } from '../services/demo';
 import { setSubscriptionByEmail } from '../services/entitlement';
 import type { Task } from './task';
 
 export const TASKS = {
+  addDemoAccount,
   setSubscriptionByEmail,
 } satisfies Record<string, Task>;
 

@@ -1,4 +1,5 @@
 import { accountRoutes } from './account';
+import { assistantRoutes } from './assistant';
 import { authRoutes } from './auth';
 import { documentRoutes } from './documents';
 import { entitlementRoutes } from './entitlement';
@@ -8,4 +9,10 @@ import { syncRoutes } from './sync';
 
 export const OPEN_ROUTES: Routes[] = [healthRoutes, authRoutes];
 
-export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes, syncRoutes, documentRoutes, entitlementRoutes];
+export const SIGNED_IN_ROUTES: Routes[] = [
+  accountRoutes,
+  syncRoutes,
+  documentRoutes,
+  entitlementRoutes,
+  assistantRoutes,
+];

@@ -1,5 +1,5 @@
 import type { AssistantSummary } from '@care-binder/core/api';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { journalCounts, type AssistantModel } from './model';
 
@@ -55,17 +55,9 @@ export function chatModel({ url, model, key, timeoutMs = TIMEOUT_MS }: ChatServe
         signal: AbortSignal.timeout(timeoutMs),
       });
       const body = await response.text();
-      if (!response.ok) throw new ChatServerError(response.status);
+      // The log keeps an error's code and never its message.
+      if (!response.ok) throw Object.assign(new Error('The chat server refused'), { code: `HTTP_${response.status}` });
       return completion.parse(JSON.parse(body)).choices[0].message.content;
     },
   };
-}
-
-/** Holds the status alone, since the body of a refusal may quote the message. */
-export class ChatServerError extends Error {
-  override name = 'ChatServerError';
-
-  constructor(readonly status: number) {
-    super(`The chat server answered ${status}`);
-  }
 }
