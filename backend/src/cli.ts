@@ -4,6 +4,7 @@ import dotenv from 'dotenv';
 
 import { demoCommand } from './commands/demo';
 import { entitlementCommand } from './commands/entitlement';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { serveCommand } from './commands/serve';
 import { OperatorError } from './errors';
 import { VERSION } from './release';
@@ -17,6 +18,8 @@ const program = new Command('care-binder')
   .version(VERSION)
   .addCommand(serveCommand, { isDefault: true })
   .addCommand(demoCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(entitlementCommand);
 
 try {

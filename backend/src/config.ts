@@ -25,6 +25,10 @@ const settings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://')
     .optional(),
   TOKEN_SECRET: z.string().min(32, 'must be at least 32 characters').optional(),
+  S3_URL: webAddress.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY: z.string().optional(),
+  S3_SECRET_KEY: z.string().optional(),
   PUBLIC_URL: webAddress.optional(),
   TRUST_PROXY: z
     .union([
@@ -68,6 +72,9 @@ function missingFrom(given: Settings): string[] {
       'SIGNUP',
       'once others can reach the server. List the emails that may sign up, or set it to open',
     ],
+    [given.S3_ACCESS_KEY, 'S3_URL', 'with S3_ACCESS_KEY'],
+    [given.S3_URL, 'S3_ACCESS_KEY', 'with S3_URL'],
+    [given.S3_URL, 'S3_SECRET_KEY', 'with S3_URL'],
     [given.SMTP_URL, 'MAIL_FROM', 'with SMTP_URL'],
     [given.ASSISTANT_URL, 'ASSISTANT_MODEL', 'with ASSISTANT_URL'],
   ];

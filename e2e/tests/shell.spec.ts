@@ -81,16 +81,29 @@ test('two tabs hand the binder back and forth', async ({ account, device, page }
   expect(new URL(page.url()).search).toBe('');
 });
 
-test('a tab that the browser has frozen does not keep the binder from a new one', async ({ account, device, page }) => {
-  await account.addProfile();
+test('a tab that does not answer, as a frozen one cannot, is parked by the service worker', async ({
+  account,
+  device,
+  page,
+}) => {
+  const sam = await account.addProfile();
   await device.signIn(account);
   await device.installed();
-  await (await device.context.newCDPSession(page)).send('Page.setWebLifecycleState', { state: 'frozen' });
+  // Playwright keeps its pages from freezing, so this one gets the same events and never hears of the newer tab.
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (...args) => request(...args).catch(() => {});
+  });
+  await startTypingAnAllergy(page, sam);
+  await page.evaluate(() => ['visibilitychange', 'freeze'].forEach((type) => document.dispatchEvent(new Event(type))));
+  page.on('dialog', () => {});
 
   const second = await device.context.newPage();
   await second.goto('/');
 
   await expect(shown(second, 'Sam')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Use it here' })).toBeVisible();
+  await expect(page.getByText('Latex')).toBeVisible();
 });
 
 test.describe('on a server that is upgraded', () => {

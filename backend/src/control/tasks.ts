@@ -1,8 +1,10 @@
 import { addDemoAccount } from '../services/demo';
+import { backUp } from '../services/backup/backUp';
 import { setSubscriptionByEmail } from '../services/entitlement';
 import type { Task } from './task';
 
 export const TASKS = {
+  backUp,
   addDemoAccount,
   setSubscriptionByEmail,
 } satisfies Record<string, Task>;

@@ -1,4 +1,5 @@
 import { accountRoutes } from './account';
+import { accountExportRoutes } from './accountExport';
 import { assistantRoutes } from './assistant';
 import { authRoutes } from './auth';
 import { documentRoutes } from './documents';
@@ -11,6 +12,7 @@ export const OPEN_ROUTES: Routes[] = [healthRoutes, authRoutes];
 
 export const SIGNED_IN_ROUTES: Routes[] = [
   accountRoutes,
+  accountExportRoutes,
   syncRoutes,
   documentRoutes,
   entitlementRoutes,
