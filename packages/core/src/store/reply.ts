@@ -36,7 +36,8 @@ export async function settle(transaction: Transaction, batch: Batch, results: re
 /** The server's version of every record that a reply speaks of, and which of them the device does not hold already. */
 function versionsIn({ request }: Batch, reply: SyncReply): { versions: Map<string, SyncRecord>; news: SyncRecord[] } {
   const storedAsSent = new Set(reply.results.filter(({ status }) => status === 'stored').map(({ id }) => id));
-  const carried = [...reply.changes, ...reply.results.flatMap(({ record }) => record ?? [])];
+  // The server reads `changes` after it has judged, so they may be newer than a result.
+  const carried = [...reply.results.flatMap(({ record }) => record ?? []), ...reply.changes];
   const byId = (records: SyncRecord[]): Map<string, SyncRecord> => new Map(records.map((one) => [one.id, one]));
   return {
     versions: byId([...request.changes.filter(({ id }) => storedAsSent.has(id)), ...carried]),
