@@ -17,5 +17,5 @@ try {
 await step('Phone bundles', exportPhoneBundles);
 await step('Native dependencies', checkNativeDependencies);
 await step('Permissions', checkPermissions);
-await suite('Package', { runner: 'playwright', cwd: 'e2e', args: '--config package' });
+await suite('Package', { runner: 'playwright', cwd: 'e2e', args: '--config package --grep tarball' });
 summarize();

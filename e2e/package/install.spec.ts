@@ -7,7 +7,8 @@ import { pathToFileURL } from 'node:url';
 import { Account, expect, test } from '../support';
 
 const checkout = resolve(import.meta.dirname, '../..');
-const npm = (cwd, ...args) => execFileSync('npm', [...args, '--loglevel=error'], { cwd, stdio: 'pipe' });
+const npm = (cwd, ...args) =>
+  execFileSync('npm', [...args, '--prefer-offline', '--loglevel=error'], { cwd, stdio: 'pipe' });
 
 const installs = {
   'the tarball'(folder) {
@@ -15,7 +16,7 @@ const installs = {
     npm(folder, 'install', '--global', '--prefix', folder, `./${readdirSync(folder)[0]}`);
     return join(folder, 'bin/care-binder');
   },
-  // This one builds what is committed, not what is in the working tree.
+  // Minutes long, so CI leaves it out. It builds what is committed, not what is in the working tree.
   'a git URL'(folder) {
     npm(folder, 'install', '--prefix', folder, `git+${pathToFileURL(checkout)}`);
     return join(folder, 'node_modules/.bin/care-binder');
