@@ -1,7 +1,8 @@
-import type { Endpoint } from '@care-binder/core/api';
+import { OfflineError, type Endpoint } from '@care-binder/core/api';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { readBase64 } from './deviceFile';
 import { temporaryFile } from './temporaryFiles';
 
 export interface OutgoingFile {
@@ -15,11 +16,17 @@ export interface OutgoingFile {
 /** What `shareFile` does here, for the words on its button. */
 export const SHARE_ACTION: 'share' | 'download' = 'share';
 
+/** A download's headers are not to be had, so a Wi-Fi portal's page is known by how it begins. */
+async function fetchInto(file: File, { url, headers }: Endpoint): Promise<void> {
+  await File.downloadFileAsync(url, file, { headers });
+  if (file.size === 0 || /^(\xef\xbb\xbf)?\s*</.test(atob(await readBase64(file, 0, 64)))) throw new OfflineError();
+}
+
 /** Opens the share sheet. The copy outlives the call, since the receiving app may read it later. */
 export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const file = temporaryFile(name);
   if (typeof content === 'string' || content instanceof Uint8Array) file.write(content);
   else if ('uri' in content) await new File(content.uri).copy(file);
-  else await File.downloadFileAsync(content.url, file, { headers: content.headers });
+  else await fetchInto(file, content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

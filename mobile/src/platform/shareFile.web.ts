@@ -7,16 +7,18 @@ export const SHARE_ACTION = 'download';
 /** Safari reads the address some time after the click. */
 const ADDRESS_LIFE_MS = 60_000;
 
-async function fetched({ url, headers }: Endpoint): Promise<Blob> {
+async function fetched({ url, headers }: Endpoint, mimeType: string): Promise<Blob> {
   const reply = await fetch(url, { headers }).catch(() => Promise.reject(new OfflineError()));
-  if (!reply.ok) throw errorOfReply(reply.status, await reply.text());
+  // A Wi-Fi portal answers with a page of its own, and calls that a success.
+  const isTheFile = reply.ok && reply.headers.get('content-type')?.startsWith(mimeType);
+  if (!isTheFile) throw errorOfReply(reply.status, await reply.text());
   return reply.blob();
 }
 
 async function addressOf({ mimeType, content }: OutgoingFile): Promise<string> {
   const isInline = typeof content === 'string' || content instanceof Uint8Array;
   if (!isInline && 'uri' in content) return content.uri;
-  const part = isInline ? (content as BlobPart) : await fetched(content);
+  const part = isInline ? (content as BlobPart) : await fetched(content, mimeType);
   const address = URL.createObjectURL(new Blob([part], { type: mimeType }));
   setTimeout(() => URL.revokeObjectURL(address), ADDRESS_LIFE_MS);
   return address;

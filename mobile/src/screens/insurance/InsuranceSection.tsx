@@ -1,4 +1,3 @@
-import { joinParts } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { plansByCoverage } from '@care-binder/core/insurance';
 import { useNavigation } from '@react-navigation/native';
@@ -6,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ProfileProps } from '@/navigation/area';
 import { useToday } from '@/stores/clock';
@@ -37,11 +37,8 @@ export function InsuranceSection({ profileId }: ProfileProps): ReactElement {
         }));
       }}
       row={(plan) => (
-        <Row
-          title={plan.data.carrier}
-          subtitle={joinParts(plan.data.planName, t('insurance.member', { id: plan.data.memberId }))}
-          onPress={() => open(plan)}
-        >
+        <Row title={plan.data.carrier} subtitle={plan.data.planName} onPress={() => open(plan)}>
+          <Text variant="detail">{t('insurance.member', { id: plan.data.memberId })}</Text>
           <PlanBadges plan={plan.data} />
         </Row>
       )}

@@ -3,6 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
 import { phone } from '@jest-support/fakes/expo-file-system';
+import { shared } from '@jest-support/fakes/expo-sharing';
+
+import { shareFile } from '@/platform/shareFile';
 
 import { addFile, documents, factsOf, filesIn, goOnline, launch, pdf, sam, sync, tap } from './phone';
 
@@ -52,4 +55,18 @@ test('a download is kept only if it is the document, and leaves nothing in the c
   await tap('Try again');
   await screen.findByTestId('web-view');
   await waitFor(() => expect([...phone.files.values()]).toEqual([pdf]));
+});
+
+test('a Wi-Fi portal’s page is never shared in the place of a file from the server', async () => {
+  const archive = {
+    name: 'binder.zip',
+    mimeType: 'application/zip',
+    content: { url: 'https://binder.example', headers: {} },
+  };
+  phone.answer = async () => PORTAL;
+  await expect(shareFile(archive)).rejects.toThrow('could not reach the server');
+
+  phone.answer = async () => ({ status: 200, body: 'PK' });
+  await shareFile(archive);
+  expect(shared.map(({ bytes }) => String.fromCharCode(...bytes))).toEqual(['PK']);
 });

@@ -32,7 +32,10 @@ export function ScanPage({ page, number, isLast, onMove, onTurn, onRemove }: Sca
         />
       </View>
       <Stack grow gap="xs">
-        <Text variant="title">{t('documents.scan.page', { number })}</Text>
+        <Inline style={styles.heading}>
+          <Text variant="title">{t('documents.scan.page', { number })}</Text>{' '}
+          <IconButton icon="trash-2" label={t('documents.scan.remove', { number })} onPress={onRemove} />
+        </Inline>
         <Inline wrap gap="xs">
           <IconButton
             look="tinted"
@@ -49,7 +52,6 @@ export function ScanPage({ page, number, isLast, onMove, onTurn, onRemove }: Sca
             onPress={() => onMove(1)}
           />
           <IconButton look="tinted" icon="rotate-cw" label={t('documents.scan.turn', { number })} onPress={onTurn} />
-          <IconButton look="tinted" icon="trash-2" label={t('documents.scan.remove', { number })} onPress={onRemove} />
         </Inline>
       </Stack>
     </Inline>
@@ -58,5 +60,6 @@ export function ScanPage({ page, number, isLast, onMove, onTurn, onRemove }: Sca
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.small, backgroundColor: colors.page },
+  heading: { justifyContent: 'space-between' },
   preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE },
 });
