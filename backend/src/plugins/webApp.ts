@@ -22,7 +22,6 @@ export async function registerWebApp(app: FastifyInstance, { folder }: { folder:
   if (!isBuilt()) app.log.warn(`There is no browser app in ${folder}, so only the API is served`);
   await app.register(staticFiles, {
     root: folder,
-    suppressWarning: true,
     preCompressed: true,
     cacheControl: false,
     dotfiles: 'ignore',
