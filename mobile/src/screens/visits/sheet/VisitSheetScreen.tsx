@@ -1,4 +1,4 @@
-import { formatMoment, kindLabel } from '@care-binder/core/format';
+import { choiceLabel, formatMoment, kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { EMERGENCY_KINDS } from '@care-binder/core/records';
 import { readVisitSheet } from '@care-binder/core/summaries';
@@ -30,7 +30,13 @@ import { WhatChanged } from './WhatChanged';
 const KINDS = [...EMERGENCY_KINDS, 'visit', 'question', 'document', 'journalEntry'] as const;
 
 function questionRow({ id, data }: Question): ReactElement {
-  return <Row key={id} title={data.text} subtitle={data.answer} />;
+  return (
+    <Row
+      key={id}
+      title={data.text}
+      subtitle={data.answer ?? (data.status === 'answered' ? choiceLabel(data.status) : undefined)}
+    />
+  );
 }
 
 export function VisitSheetScreen({ route }: ScreenProps<'VisitSheet'>): ReactElement {
