@@ -1,10 +1,10 @@
 import { fileNameOf } from '@care-binder/core/files';
 import { MARGINS, pagesAndFoot, type PageSetup, type Paper, type PrintDocument } from '@care-binder/core/print';
+import { stampFeet } from '@care-binder/core/stamping';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import { shareFile } from './shareFile';
-import { stampFeet } from './stampFeet';
 
 async function render(html: string, { width, height }: Paper): Promise<Uint8Array> {
   // iOS takes its margins from here, and Android from the page's own CSS. Android would apply the phone's text size.

@@ -1,5 +1,6 @@
 import { calendarDateOf, type Instant } from '../../dates';
 import { sectionLabel, type ExportSection } from '../../exporting';
+import { withoutProfilePhoto } from '../../files';
 import { choiceLabel, describeFields, fieldLabel, formatMoment, joinParts, type CountryCode } from '../../format';
 import { t } from '../../i18n';
 import { coverageOf, plansByCoverage } from '../../insurance';
@@ -88,7 +89,7 @@ function medications(current: Listing<'medication'>, context: BinderContext): Ht
 function inReadingOrder(kind: PlainSection, { records, profile, now }: BinderContext): BinderRecord[] {
   if (kind === 'insurance')
     return Object.values(plansByCoverage(records.insurance.records, calendarDateOf(now))).flat();
-  if (kind === 'document') return records.document.records.filter(({ id }) => id !== profile.data.photoKey);
+  if (kind === 'document') return withoutProfilePhoto(records.document.records, profile.data);
   return kind === 'assistantMessage' ? [...records[kind].records].reverse() : records[kind].records;
 }
 

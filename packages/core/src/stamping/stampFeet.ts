@@ -1,6 +1,7 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
-import { t } from '@care-binder/core/i18n';
-import { FOOT, MARGINS } from '@care-binder/core/print';
+
+import { t } from '../i18n';
+import { FOOT, MARGINS } from '../print';
 
 const GAP = 8;
 
