@@ -11,7 +11,8 @@ const LONG = `${'Flush the tube slowly. '.repeat(217)}Then END`;
 
 /** A PDF holds right-to-left words in the order that they are drawn, which a reader may or may not turn round. */
 function eitherWay(word: string): RegExp {
-  return new RegExp(`${word}|${[...word].reverse().join('')}`);
+  // Some fonts draw 西 and its radical with one glyph, and name the radical in the PDF's text.
+  return new RegExp(`${word.replace('西', '[西⻄]')}|${[...word].reverse().join('')}`);
 }
 
 function headingsOf(text: string): string[] {

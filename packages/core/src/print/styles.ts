@@ -24,6 +24,7 @@ header { margin-bottom: 6pt; }
 header .title { display: flex; justify-content: space-between; gap: 12pt; }
 header .born { font-size: 12pt; }
 footer { break-before: avoid; margin-top: 10pt; padding-top: 4pt; border-top: 0.5pt solid; font-size: 8pt; }
+.facts tr { break-inside: auto; }
 .facts th { width: 25%; font-weight: normal; color: #333; }
 .facts th, .facts td { padding-top: 1pt; padding-bottom: 1pt; }
 .note { font-size: 9pt; color: #333; }
