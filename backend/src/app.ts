@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -36,7 +38,13 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   await registerHeaders(app, services.config);
   registerGate(app, services.config);
   await registerOpenApi(app);
-  await app.register(compress, { global: false });
+  await app.register(compress, {
+    global: false,
+    requestEncodings: ['gzip'],
+    // Brotli's default is meant for files built ahead of time, and would take seconds on a first sync.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 2 },
+  });
 
   for (const routes of OPEN_ROUTES) await app.register(routes, { services });
   await app.register(async (signedIn) => {
