@@ -40,7 +40,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   await registerOpenApi(app);
   await app.register(compress, {
     global: false,
-    requestEncodings: ['gzip'],
     // Brotli's default is meant for files built ahead of time, and would take seconds on a first sync.
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 2 },

@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+
 import { syncReply, type SyncRecord, type SyncReply } from '@care-binder/core/api';
 import { LIMITS } from '@care-binder/core/records';
 import { expect, test } from 'vitest';
@@ -152,4 +154,15 @@ test('a device that pulls while two instances write at once misses nothing', asy
   }
   expect(idsOf(seen)).toEqual(idsOf(entries));
   await second.close();
+});
+
+test('a gzipped request is read, and is limited by its inflated size', async () => {
+  const { token } = await scene.signUp();
+  const headers = { 'content-type': 'application/json', 'content-encoding': 'gzip' };
+  const post = (changes: object[]) =>
+    outcome(scene.call('POST /sync', { token, headers, body: gzipSync(JSON.stringify({ cursor: null, changes })) }));
+  expect([await post([sam]), await post([entry(sam, 'x'.repeat(5 * LIMITS.syncBytes))])]).toEqual([
+    '200',
+    '413 too_large',
+  ]);
 });

@@ -12,7 +12,9 @@ export const syncRoutes: Routes = async (app, { services }) => {
     '/sync',
     {
       schema: { summary: 'Send changes and receive newer records', body: syncRequest, response: { 200: syncReply } },
+      // The limit applies after inflating.
       bodyLimit: LIMITS.syncBytes,
+      decompress: { requestEncodings: ['gzip'] },
       // The service checks each change alone, so that one bad record cannot hold back the rest.
       validatorCompiler: () => () => true,
     },

@@ -54,7 +54,8 @@ function readChange(change: { id: string }): SentChange {
   const parsed = syncRecord.safeParse(change);
   if (!parsed.success) return { id: change.id, fault: { code: 'record_invalid', fields: fieldsOf(parsed.error) } };
   // The data as it came, since the parser's copy leaves out a field named __proto__.
-  const record = { ...parsed.data, data: parsed.data.deleted ? {} : (change as SyncRecord).data };
+  const record = parsed.data;
+  record.data = record.deleted ? {} : (change as SyncRecord).data;
   return { id: record.id, record, fault: faultOf(record) };
 }
 

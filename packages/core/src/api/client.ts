@@ -21,6 +21,7 @@ import { syncReplyOutline, type SyncReply, type SyncRequest } from './sync';
 
 const QUICK_CALL_MS = 15_000;
 const SLOW_CALL_MS = 90_000;
+const WORTH_COMPRESSING = 64 * 1024;
 
 export interface ApiOptions {
   /** The server's address, without a trailing slash. */
@@ -55,9 +56,21 @@ export interface Api {
   exportEndpoint(): Promise<Endpoint>;
 }
 
+/** A large sync shrinks to about a sixth, which matters on a phone's uplink. */
+async function encode(body: object | undefined, path: string): Promise<{ data?: unknown; headers?: object }> {
+  if (!body) return {};
+  const json = JSON.stringify(body);
+  const headers = { 'Content-Type': 'application/json' };
+  if (path !== '/sync' || json.length < WORTH_COMPRESSING) return { data: json, headers };
+  const { gzipSync, strToU8 } = await import('fflate');
+  // A copy, since the result is a view on a larger buffer.
+  const data = gzipSync(strToU8(json), { level: 1 }).slice().buffer;
+  return { data, headers: { ...headers, 'Content-Encoding': 'gzip' } };
+}
+
 export function createApi({ baseUrl, token }: ApiOptions): Api {
   // Replies arrive as text whatever their status, since only their content tells this server from a portal.
-  const http = axios.create({ responseType: 'text', validateStatus: null });
+  const http = axios.create({ responseType: 'text', validateStatus: null, transformRequest: [] });
 
   async function endpoint(path: string): Promise<Endpoint> {
     const bearer = await token?.();
@@ -69,11 +82,16 @@ export function createApi({ baseUrl, token }: ApiOptions): Api {
     path: string,
     reply: z.ZodMiniType<Reply>,
     timeout = QUICK_CALL_MS,
-  ): (data?: object) => Promise<Reply> {
-    return async (data) => {
-      const response = await http.request<string>({ ...(await endpoint(path)), method, data, timeout }).catch(() => {
-        throw new OfflineError();
-      });
+  ): (body?: object) => Promise<Reply> {
+    return async (body) => {
+      const { url, headers: signedIn } = await endpoint(path);
+      const response = await encode(body, path)
+        .then(({ data, headers }) =>
+          http.request<string>({ url, method, data, timeout, headers: { ...signedIn, ...headers } }),
+        )
+        .catch(() => {
+          throw new OfflineError();
+        });
       const parsed = response.status < 300 ? reply.safeParse(jsonOf(response.data)) : undefined;
       if (!parsed?.success) throw errorOfReply(response.status, response.data);
       return parsed.data;
