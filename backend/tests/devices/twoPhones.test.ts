@@ -171,7 +171,7 @@ test('a new phone has all of Emergency after one call, counts its progress, and 
 
   const midway = [];
   tablet.beforeReply = async ({ cursor }) => {
-    if (cursor) midway.push({ ...tablet.status(), allergies: await tablet.all('allergy') });
+    if (cursor) midway.push({ allergies: await tablet.all('allergy'), ...tablet.status() });
   };
   await syncInTurn(tablet);
   expect(midway[0]).toMatchObject({

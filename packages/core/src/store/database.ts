@@ -3,9 +3,11 @@ import { StorageFullError } from './errors';
 import { NEW_DATABASE, type Meta } from './meta';
 import type { SqlConnection } from './sql';
 
+// A write-ahead log needs one flush for a commit. A browser's SQLite has none, and keeps its rollback journal.
 // Deleted text is overwritten, since a wiped device may pass into other hands.
 const OPENING = `
-  PRAGMA journal_mode = TRUNCATE;
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA cache_size = -32000;
@@ -66,6 +68,8 @@ export class Database {
       const committed = await commit(reading, task);
       this.opened = { sql: reading.sql, meta: committed.transaction.meta };
       committed.transaction.onCommit?.();
+      // The log still holds the pages as they were.
+      if (source === 'wipe') await reading.sql.exec('PRAGMA wal_checkpoint(TRUNCATE)');
       return committed;
     });
     const { touched } = transaction;

@@ -23,6 +23,11 @@ export interface SyncEngine {
   subscribe(listener: (status: SyncStatus) => void): () => void;
 }
 
+interface PageAhead {
+  reply: Promise<SyncReply>;
+  fits(request: SyncRequest): boolean;
+}
+
 export function createSyncEngine({ replica, send, batchRecords = LIMITS.syncChanges }: SyncEngineOptions): SyncEngine {
   const listeners = new Set<(status: SyncStatus) => void>();
   let status = STATUS_AT_LAUNCH;
@@ -54,24 +59,37 @@ export function createSyncEngine({ replica, send, batchRecords = LIMITS.syncChan
     return 'retry';
   }
 
+  /** Asks for the next page while this one is saved. It sends nothing, so it can be dropped unheard. */
+  function fetchAhead(cursor: string): PageAhead {
+    const owner = ownerChanges;
+    const reply = send({ cursor, changes: [] });
+    reply.catch(() => undefined);
+    return { reply, fits: (request) => owner === ownerChanges && request.cursor === cursor && !request.changes.length };
+  }
+
   async function exchangeAll(): Promise<SyncOutcome> {
     let retriedUpTo = { rank: 0, turn: 0 };
     let caughtUp = false;
+    let ahead: PageAhead | undefined;
     for (;;) {
       const owner = ownerChanges;
       const exchange = await replica.nextExchange({ maxRecords: batchRecords, maxBytes, retriedUpTo });
       if (!exchange) return 'unowned';
       if (caughtUp && exchange.request.changes.length === 0) return 'synced';
       caughtUp = false;
+      const fetched = ahead?.fits(exchange.request) ? ahead.reply : undefined;
+      ahead = undefined;
       let reply: SyncReply;
       try {
-        reply = await send(exchange.request);
+        reply = await (fetched ?? send(exchange.request));
       } catch (error) {
         // An answer meant for the previous owner says nothing about this one.
         if (owner === ownerChanges && (await recover(exchange, error)) === 'skip') retriedUpTo = exchange.retriedUpTo;
         continue;
       }
+      const next = reply.more && exchange.request.changes.length === 0 ? fetchAhead(reply.cursor) : undefined;
       if (!(await exchange.save(reply))) continue;
+      ahead = next;
       await reportProgress(NO_TROUBLE);
       retriedUpTo = exchange.retriedUpTo;
       caughtUp = !reply.more;

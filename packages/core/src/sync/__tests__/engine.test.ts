@@ -75,3 +75,16 @@ test('a binder with no owner sends nothing', async () => {
   await replica.wipe();
   expect([await engine.sync(), send.mock.calls]).toEqual(['unowned', []]);
 });
+
+test('each page is asked for once, and an edit made between pages goes with the next request', async () => {
+  const device = await deviceSending(storedAll);
+  await device.engine.sync();
+  device.send.mockReset().mockImplementation(async (request) => {
+    const page = Number(request.cursor) || 0;
+    if (page === 2 && request.changes.length === 0) void device.add('medication', KEPPRA);
+    return { ...storedAll(request, page < 3), cursor: String(page + 1) };
+  });
+  await device.engine.sync();
+  const asked = device.send.mock.calls.map(([{ cursor, changes }]) => `${cursor}:${changes.length}`);
+  expect(asked).toEqual(['c:0', '1:0', '2:0', '2:1', '3:0']);
+});
