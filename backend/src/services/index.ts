@@ -1,5 +1,6 @@
 import type { Config } from '../config';
 import type { Database } from '../db/database';
+import { createLookUp, type LookUp } from '../db/lookUp';
 import type { Log } from '../log';
 import { createBackground, type Background } from '../utils/background';
 import { createTurns, type Turns } from '../utils/turns';
@@ -13,6 +14,7 @@ import { createTokens, type Tokens } from './tokens';
 export interface Services {
   config: Config;
   db: Database;
+  lookUp: LookUp;
   log: Log;
   now(): Date;
   files: FileStore;
@@ -29,6 +31,7 @@ type Given = Pick<Services, 'config' | 'db' | 'log'> & Partial<Services>;
 export async function createServices(given: Given): Promise<Services> {
   const { config, log } = given;
   return {
+    lookUp: createLookUp(given.db),
     now: () => new Date(),
     files: await openFileStore(config),
     mailer: createMailer(config),

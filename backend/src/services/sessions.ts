@@ -30,9 +30,12 @@ export async function missingAccount({ db }: Services, userId: string): Promise<
 }
 
 export async function requireLiveSession(services: Services, { id, userId }: Session): Promise<void> {
-  const { db, now, background } = services;
-  const [row] = await db.query<{ lastUsedAt: Date; endedAs: 'session_expired' | 'device_erased' | null }>(
-    'SELECT last_used_at AS "lastUsedAt", ended_as AS "endedAs" FROM sessions WHERE id = $1 AND user_id = $2',
+  const { db, lookUp, now, background } = services;
+  const row = await lookUp<{ lastUsedAt: Date; endedAs: 'session_expired' | 'device_erased' | null }>(
+    `SELECT place::int, last_used_at AS "lastUsedAt", ended_as AS "endedAs"
+     FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS asked (id, user_id, place),
+       LATERAL (SELECT * FROM sessions WHERE id = asked.id LIMIT 1) session
+     WHERE session.user_id = asked.user_id`,
     [id, userId],
   );
   if (!row) throw await missingAccount(services, userId);

@@ -21,17 +21,18 @@ export interface Account extends Subscription {
 }
 
 const READ = `
-  SELECT id AS "userId", counter::float8, mark, record_count AS "recordCount", profile_count AS "profileCount",
+  SELECT place::int, id AS "userId", counter::float8, mark, record_count AS "recordCount", profile_count AS "profileCount",
     subscribed, subscribed_until AS "subscribedUntil",
-    $3 IN (mark, '') OR EXISTS (SELECT FROM marks WHERE user_id = $1 AND mark = $3) AS "knowsMark",
+    seen IN (mark, '') OR (SELECT true FROM marks WHERE user_id = owner AND mark = seen) IS TRUE AS "knowsMark",
     (SELECT string_agg(CASE WHEN bytes <= ${MOST_BYTES_READ} THEN body ELSE 'null' END, ',') FROM (
       SELECT body, sum(octet_length(body)) OVER () AS bytes
-      FROM records WHERE user_id = $1 AND id = ANY (string_to_array($2, ',')::uuid[])
+      FROM records WHERE user_id = owner AND id = ANY (string_to_array(ids, ',')::uuid[])
     ) named) AS bodies
-  FROM users WHERE id = $1`;
+  FROM unnest($1::uuid[], $2::text[], $3::text[]) WITH ORDINALITY AS asked (owner, ids, seen, place),
+    LATERAL (SELECT * FROM users WHERE id = owner LIMIT 1) account`;
 
 export async function readAccount(services: Services, userId: string, ids: string[], mark = ''): Promise<Account> {
-  const [row] = await services.db.query<Omit<Account, 'records'> & { bodies: string | null }>(READ, [
+  const row = await services.lookUp<Omit<Account, 'records'> & { bodies: string | null }>(READ, [
     userId,
     ids.join(),
     mark,
