@@ -23,7 +23,11 @@ export class FormPage {
     for (const [label, entry] of Object.entries(entries)) {
       if (typeof entry === 'string') await this.box(label).fill(entry);
       else if (typeof entry === 'boolean') await this.page.getByRole('checkbox', { name: label }).setChecked(entry);
-      else await this.page.getByRole('radiogroup', { name: label }).getByRole('radio', { name: entry.choose, exact: true }).click();
+      else
+        await this.page
+          .getByRole('radiogroup', { name: label })
+          .getByRole('radio', { name: entry.choose, exact: true })
+          .click();
     }
   }
 
