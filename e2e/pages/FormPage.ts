@@ -38,11 +38,11 @@ export class FormPage {
     await expect(this.button('Save')).toBeHidden();
   }
 
-  /** Ends on an empty form. The first entry must be a box. */
+  /** Ends on a new form. The first entry must be a box; a step's situation carries over. */
   async saveAndAddAnother(entries: Entries): Promise<void> {
     await this.fill(entries);
     await this.button('Save and add another').click();
-    await expect(this.box(Object.keys(entries)[0]!)).toHaveValue('');
+    await expect(this.box(Object.keys(entries).find((label) => label !== 'Situation')!)).toHaveValue('');
   }
 
   /** Enters every record without leaving the form, then closes it. */

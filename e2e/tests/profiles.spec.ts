@@ -38,7 +38,14 @@ test('a child born this morning in Auckland is accepted and synced, and one born
   await binder.form.save({ 'Date of birth': todayThere.split('-').reverse().join('/'), Weight: '3,5' });
   await device.sync();
   expect((await account.records('profile')).map(({ data }) => data)).toEqual([
-    { name: 'Aroha', dateOfBirth: todayThere, weightKg: 3.5, weighedOn: todayThere },
+    {
+      name: 'Aroha',
+      dateOfBirth: todayThere,
+      weightKg: 3.5,
+      weighedOn: todayThere,
+      noKnownAllergies: false,
+      noMedications: false,
+    },
   ]);
 });
 

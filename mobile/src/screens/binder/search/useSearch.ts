@@ -1,3 +1,4 @@
+import { withoutProfilePhoto } from '@care-binder/core/files';
 import type { AnyRecord, Kind } from '@care-binder/core/records';
 import type { SearchGroup } from '@care-binder/core/store';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -24,7 +25,11 @@ async function search(profileId: string, text: string, limits: Limits): Promise<
     const { records } = await binder.list(profileId, group.kind, { search: text, limit: limit + 1 });
     return { ...group, records: records.slice(0, limit) as AnyRecord[], more: records.length > limit };
   });
-  return { text, groups: await Promise.all(widened) };
+  const [profile, ...found] = await Promise.all([binder.get('profile', profileId), ...widened]);
+  return {
+    text,
+    groups: found.map((group) => ({ ...group, records: withoutProfilePhoto(group.records, profile?.data) })),
+  };
 }
 
 /** A few matches of every kind, and more of a kind on request. */
