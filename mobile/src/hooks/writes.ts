@@ -28,7 +28,9 @@ export async function saveWithUndo(
   return isSaved;
 }
 
-export function deleteWithUndo(record: BinderRecord): Promise<boolean> {
+export async function deleteWithUndo(shown: BinderRecord): Promise<boolean> {
+  // The screen may be an edit behind, and undo must bring back what was really deleted.
+  const record = (await binder.get(shown.kind, shown.id)) ?? shown;
   return saveWithUndo(
     [remove(record)],
     [replace(record)],
