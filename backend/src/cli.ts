@@ -2,16 +2,18 @@
 import { Command } from 'commander';
 import dotenv from 'dotenv';
 
+import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { entitlementCommand } from './commands/entitlement';
-import { backupCommand, restoreCommand } from './commands/backup';
 import { serveCommand } from './commands/serve';
-import { OperatorError } from './errors';
+import { wordsForOperator } from './errors';
 import { VERSION } from './release';
 
 dotenv.config({ quiet: true });
 // Whatever this process writes holds health data or a secret.
 process.umask(0o077);
+// A log that cannot be written must not stop the server.
+process.stdout.on('error', () => {});
 
 const program = new Command('care-binder')
   .description('The Care Binder server. Settings come from the environment or a .env file.')
@@ -25,8 +27,6 @@ const program = new Command('care-binder')
 try {
   await program.parseAsync();
 } catch (error) {
-  // An error of the system, such as a folder that cannot be written, already names its cause.
-  const isPlain = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
-  console.error(isPlain ? error.message : error);
+  console.error(wordsForOperator(error) ?? error);
   process.exit(1);
 }

@@ -17,7 +17,7 @@ export class OperatorError extends Error {
   override name = 'OperatorError';
 }
 
-const FULL = /^(ENOSPC|EDQUOT|53100)$/;
+const FULL = /^(ENOSPC|EDQUOT|53100|storage_full)$/;
 // Node's network errors, Prisma's connection errors, and PostgreSQL's classes for connections, resources and shutdown.
 const AWAY =
   /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|P10(01|02|08|17)|P20(24|28|37)|(08|53|57)\w{3})$/;
@@ -46,4 +46,12 @@ export function faultOf(error: unknown): 'storage_full' | 'unavailable' | 'inter
   if (codes.some((code) => FULL.test(code))) return 'storage_full';
   const isAway = codes.some((code) => AWAY.test(code)) || (error instanceof Error && AWAY_WORDS.test(error.message));
   return isAway ? 'unavailable' : 'internal';
+}
+
+/** What a command prints in place of a stack, for an error that whoever ran it can put right. */
+export function wordsForOperator(error: unknown): string | undefined {
+  if (error instanceof OperatorError) return error.message;
+  if (faultOf(error) === 'storage_full') return 'The disk is full, or nearly so. Free some space, then try again.';
+  // An error of the system, such as a folder that cannot be written, already names its cause.
+  return error instanceof Refusal || (error instanceof Error && 'syscall' in error) ? error.message : undefined;
 }

@@ -16,7 +16,8 @@ function describe(error: unknown): object {
   };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Log {
+/** Pino's own destination retries a failed write for ever, which hangs a server whose log is on a full disk. */
+export function createLog(level: string, destination: DestinationStream = process.stdout): Log {
   return pino(
     {
       level,

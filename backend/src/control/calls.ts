@@ -1,10 +1,9 @@
 import type { Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 
-import { faultOf, OperatorError, Refusal } from '../errors';
+import { faultOf, Refusal, wordsForOperator } from '../errors';
 import type { Services } from '../services';
-import type { Task } from './task';
-import { TASKS } from './tasks';
+import { TASKS, type Task } from './tasks';
 
 // One line of JSON goes each way over the lock's socket.
 
@@ -29,7 +28,8 @@ export async function perform(services: Services, { task, input }: Call): Promis
   try {
     return { output: (await (TASKS as Record<string, Task>)[task]!(services, input as never)) ?? null };
   } catch (err) {
-    if (err instanceof OperatorError || err instanceof Refusal) return { problem: err.message };
+    const problem = wordsForOperator(err);
+    if (problem) return { problem };
     services.log.error({ err, task }, 'A command failed');
     return { problem: `${new Refusal(faultOf(err)).message} The server's log has the details.` };
   }

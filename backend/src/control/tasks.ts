@@ -1,7 +1,13 @@
-import { addDemoAccount } from '../services/demo';
+import type { Services } from '../services';
 import { backUp } from '../services/backup/backUp';
+import { addDemoAccount } from '../services/demo';
 import { setSubscriptionByEmail } from '../services/entitlement';
-import type { Task } from './task';
+
+/**
+ * A command's work on the data. It runs in whichever process holds the database, so its input and output must be
+ * JSON, and its paths absolute. An `OperatorError` reaches the person who typed the command.
+ */
+export type Task = (services: Services, input: never) => Promise<unknown>;
 
 export const TASKS = {
   backUp,

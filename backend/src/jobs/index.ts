@@ -2,7 +2,7 @@ import cron from 'node-cron';
 
 import type { Services } from '../services';
 import { expireDeletedFiles, removeLooseFiles } from '../services/files';
-import { removeExpiredRows, removeLeftovers } from './tidy';
+import { removeExpiredRows, removeLeftovers, removeMailOfDeletedAccounts } from './tidy';
 
 /** Each is safe to run on several instances at once. */
 const JOBS: Record<string, (services: Services) => Promise<void>> = {
@@ -10,6 +10,7 @@ const JOBS: Record<string, (services: Services) => Promise<void>> = {
   'remove unowned files': (services) => removeLooseFiles(services),
   'remove expired rows': removeExpiredRows,
   'remove old mail and broken uploads': removeLeftovers,
+  'remove the mail of deleted accounts': removeMailOfDeletedAccounts,
   'maintain the database': ({ db }) => db.maintain(),
 };
 
