@@ -6,10 +6,9 @@ import { step, suite, summarize } from './lib/steps';
 const services: Service[] = [];
 try {
   await step('PostgreSQL', async () => services.push(await startPostgres()));
-  await suite('Server on PostgreSQL', { runner: 'vitest', cwd: 'backend', env: services[0]?.env });
   await step('SeaweedFS', async () => services.push(await startSeaweed()));
   const env = Object.assign({}, ...services.map((service) => service.env)) as NodeJS.ProcessEnv;
-  await suite('Several servers', { runner: 'playwright', cwd: 'e2e', args: '--config cluster', env });
+  await suite('Two servers on PostgreSQL and S3', { runner: 'vitest', cwd: 'backend', env });
 } finally {
   await Promise.all(services.map((service) => service.stop()));
 }

@@ -111,7 +111,10 @@ test('after account deletion only its id remains, and the email starts empty', a
   const { server, deleted_users, attempts, ...tables } = await scene.snapshot();
   expect(new Set(Object.values(tables))).toEqual(new Set(['[]']));
   expect(attempts).not.toContain(scene.services.tokens.digest(account.email));
-  expect([hasBytes(), scene.namesIn('outbox').join().includes(account.id)]).toEqual([false, false]);
+  expect(await hasBytes()).toBe(false);
+  // Only its jobs can clear the outbox of another instance.
+  if (scene.instances.length > 1) await scene.runJobs();
+  expect(scene.pathsIn('outbox').join()).not.toContain(account.id);
   expect(await stateOf(account.token)).toBe('401 account_deleted');
   expect((await (await scene.signUp({ email: account.email })).sync()).changes).toEqual([]);
 });

@@ -1,54 +1,29 @@
-import { once } from 'node:events';
-import { existsSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { request } from 'node:http';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { SyncRecord } from '@care-binder/core/api';
 import pg from 'pg';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { Account } from '../../e2e/support/account';
-import type { Server } from '../../e2e/support/server';
+import { serverHas, type AddedDocument } from '../../e2e/support/documents';
 import { POSTGRES_URL, queryOnce } from './support/databases';
-import { buildIfStale, newDatabase, newServer, openLine } from './support/process';
-import { document, entry, pdf, profile, uploadForm } from './support/records';
+import {
+  accountOn,
+  beginUpload,
+  idsOf,
+  namesIn,
+  newDatabase,
+  newPostgres,
+  newServer,
+  sam,
+  until,
+} from './support/process';
+import { document, entry, pdf } from './support/records';
 
-beforeAll(buildIfStale);
+const KILLS = Number(process.env.KILLS ?? 3);
 
-const sam = profile();
-const until = (isSo: () => unknown) => vi.waitUntil(isSo, { timeout: 100_000, interval: 5 });
-const namesIn = ({ dataDir }: Server, folder: string) =>
-  existsSync(join(dataDir, folder)) ? readdirSync(join(dataDir, folder)) : [];
-const idsOf = (records: SyncRecord[]) => records.map(({ id }) => id);
-
-async function accountOn(server: Server) {
-  const account = await new Account(await server.start()).signUp();
-  await account.push([sam]);
-  return account;
-}
-
-/** Sends half of a new document's bytes, and resolves once the server is writing them. */
-async function beginUpload(server: Server, account: Account) {
-  const bytes = pdf(2_000_000);
-  const scan = document(sam, bytes);
-  await account.push([scan]);
-  const { headers, body } = uploadForm(scan.id, bytes);
-  const call = request(`${server.url}/documents`, {
-    method: 'POST',
-    headers: { ...headers, authorization: `Bearer ${account.token}` },
-  });
-  call.on('error', () => {}).write(body.subarray(0, 1_000_000));
-  await until(() => namesIn(server, 'incoming').length > 0);
-  return {
-    call,
-    finish: async () => (await once(call.end(body.subarray(1_000_000)), 'response'))[0].resume().statusCode,
-  };
-}
-
-test('kill -9 under writes and uploads loses nothing that was acknowledged', async () => {
-  const server = newServer(await newDatabase());
-  const account = await accountOn(server);
-  const [records, files] = [[] as string[], new Map<string, Buffer>()];
+/** Four writers, each sending batches of three records and a file, who remember what was acknowledged. */
+function writersFor(account) {
+  const [records, files] = [[] as string[], [] as AddedDocument[]];
   async function keepWriting() {
     for (;;) {
       const bytes = pdf(200_000);
@@ -56,32 +31,50 @@ test('kill -9 under writes and uploads loses nothing that was acknowledged', asy
       await account.push(changes);
       records.push(...idsOf(changes));
       await account.upload(changes[0]!.id, bytes);
-      files.set(changes[0]!.id, bytes);
+      files.push({ id: changes[0]!.id, bytes });
     }
   }
-  for (const count of [5, 20, 40]) {
-    const writers = Promise.allSettled([keepWriting(), keepWriting(), keepWriting(), keepWriting()]);
-    await until(() => files.size >= count);
-    await server.kill();
-    await writers;
-    await server.start();
-  }
-  const held = await account.records();
-  expect(idsOf(held)).toEqual(expect.arrayContaining(records));
-  expect(held).toHaveLength(1 + 3 * held.filter(({ kind }) => kind === 'document').length);
-  for (const [id, bytes] of files)
-    expect(bytes.equals(Buffer.from(await (await account.fetch(`/documents/${id}/file`)).arrayBuffer()))).toBe(true);
-  if (!POSTGRES_URL)
-    expect([namesIn(server, 'files').length, namesIn(server, 'incoming')]).toEqual([
-      held.filter(({ file }) => file).length,
-      [],
-    ]);
-});
+  return {
+    /** Resolves to the errors that stopped them. */
+    async interruptWith(fault: () => Promise<void>) {
+      const enough = files.length + 8;
+      const writing = Promise.all([1, 2, 3, 4].map(() => keepWriting().catch((error) => error)));
+      await until(() => files.length >= enough);
+      await fault();
+      return writing;
+    },
+    async expectNothingLost() {
+      const held = await account.records();
+      expect(idsOf(held)).toEqual(expect.arrayContaining(records));
+      expect(held).toHaveLength(1 + 3 * held.filter(({ kind }) => kind === 'document').length);
+      for (const file of files) expect(await serverHas(account, file)).toBe(true);
+      return `${records.length} records and ${files.length} files were acknowledged, and all are there`;
+    },
+  };
+}
+
+test(
+  'kill -9 under writes and uploads loses nothing that was acknowledged',
+  { timeout: KILLS * 40_000 },
+  async ({ annotate }) => {
+    const server = newServer(await newDatabase());
+    const account = await accountOn(server);
+    const writers = writersFor(account);
+    for (let kills = 0; kills < KILLS; kills++) {
+      await writers.interruptWith(() => server.kill());
+      await server.start();
+    }
+    await annotate(await writers.expectNothingLost());
+    if (POSTGRES_URL) return;
+    const uploaded = (await account.records()).filter(({ file }) => file);
+    expect([namesIn(server, 'files').length, namesIn(server, 'incoming')]).toEqual([uploaded.length, []]);
+  },
+);
 
 test('an abandoned upload leaves nothing, and a shutdown lets one under way finish', async () => {
   const server = newServer(await newDatabase());
   const account = await accountOn(server);
-  (await beginUpload(server, account)).call.destroy();
+  (await beginUpload(server, account)).abandon();
   await until(() => namesIn(server, 'incoming').length === 0);
 
   const upload = await beginUpload(server, account);
@@ -117,52 +110,29 @@ describe.skipIf(POSTGRES_URL)('on PGlite', () => {
     await expect(first.command('entitlement', 'grant', 'nobody@example.com')).rejects.toThrow('No account has');
     expect(statSync(DATA_DIR).mode & 0o777).toBe(0o700);
   });
-
-  test('a write is flushed before its reply, and a full disk acknowledges nothing and loses nothing', async () => {
-    const server = newServer();
-    const account = await accountOn(server);
-    const marker = (name: string) => join(server.dataDir, '..', name);
-    const [bytes, refused] = [pdf(), entry(sam)];
-    const scan = document(sam, bytes);
-    writeFileSync(marker('unflushed'), '');
-    await account.push([scan]);
-    expect(existsSync(marker('unflushed'))).toBe(false);
-
-    writeFileSync(marker('nearly-full'), '');
-    await expect(account.push([refused])).rejects.toMatchObject({ status: 507, code: 'storage_full' });
-    await expect(account.upload(scan.id, bytes)).rejects.toThrow('storage_full');
-    expect(await account.records()).toEqual([sam, scan]);
-    rmSync(marker('nearly-full'));
-    await account.upload(scan.id, bytes);
-
-    writeFileSync(marker('full'), '');
-    await expect(account.push([refused])).rejects.toThrow();
-    await until(() => !server.pid);
-    expect(server.log).toContain('could not write to its disk');
-    rmSync(marker('full'));
-    await server.start();
-    await account.push([refused]);
-    expect(idsOf(await account.records())).toEqual(idsOf([sam, scan, refused]));
-  });
 });
 
 describe.runIf(POSTGRES_URL)('on PostgreSQL', () => {
-  test('while the database is away calls get a 503, and afterwards they work again', async () => {
-    const settings = await newDatabase();
-    const line = await openLine(settings.DATABASE_URL!);
-    const account = await accountOn(newServer({ ...settings, DATABASE_URL: line.url }));
-    const note = entry(sam);
-    line.cut();
-    for (const call of [
-      () => account.push([note]),
-      () => account.api.health(),
-      () => account.api.signIn({ email: account.email, password: 'any' }),
-    ])
-      await expect(call()).rejects.toMatchObject({ status: 503, code: 'unavailable' });
-    await line.mend();
-    await account.push([note]);
-    expect(await account.records()).toEqual([sam, note]);
-  });
+  test(
+    'while the database is shut down or has crashed calls get a 503, and afterwards nothing is lost',
+    { timeout: KILLS * 40_000 },
+    async ({ annotate }) => {
+      const postgres = await newPostgres();
+      const account = await accountOn(newServer(postgres.settings));
+      const writers = writersFor(account);
+      for (let stops = 0; stops < KILLS; stops++) {
+        const errors = await writers.interruptWith(() => postgres.halt(stops % 2 ? 'SIGINT' : 'SIGQUIT'));
+        for (const { code, message } of errors) expect(code ?? message).toContain('unavailable');
+        for (const call of [
+          () => account.api.health(),
+          () => account.api.signIn({ email: account.email, password: 'any' }),
+        ])
+          await expect(call()).rejects.toMatchObject({ status: 503, code: 'unavailable' });
+        await postgres.resume();
+      }
+      await annotate(await writers.expectNothingLost());
+    },
+  );
 
   test('two instances migrate at once, and a slow commit on one is not skipped by a pull on the other', async () => {
     const settings = await newDatabase();

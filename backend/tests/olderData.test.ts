@@ -1,23 +1,19 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { brotliDecompressSync } from 'node:zlib';
 
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { Account } from '../../e2e/support/account';
 import { POSTGRES_URL } from './support/databases';
-import { buildIfStale, newServer } from './support/process';
+import { newDatabase, newServer } from './support/process';
 
-beforeAll(buildIfStale);
+// The fixtures hold invented data and no secret. Never remake one: add another.
+const fixture = (name: string) => fileURLToPath(new URL(`fixtures/${name}`, import.meta.url));
 
-// The archive is a stopped server's DATA_DIR with invented data and no secret. Never remake it: add another.
-test.skipIf(POSTGRES_URL)('a data folder written by 0.1.0 opens with its account, records and file', async () => {
-  const server = newServer();
-  const archive = readFileSync(new URL('fixtures/data-0.1.0.tar.br', import.meta.url));
-  mkdirSync(server.dataDir);
-  execFileSync('tar', ['-xf', '-', '-C', server.dataDir], { input: brotliDecompressSync(archive) });
-
+async function expectTheFamilyOn(server) {
   const account = new Account(await server.start(), 'invented@example.com');
   account.token = (await account.api.signIn({ email: account.email, password: account.password })).token;
   const [sam, allergy, scan] = await account.records();
@@ -26,4 +22,18 @@ test.skipIf(POSTGRES_URL)('a data folder written by 0.1.0 opens with its account
   expect(createHash('sha256').update(Buffer.from(bytes)).digest('hex')).toBe(scan!.file!.sha256);
   await account.edit(allergy!.id, { reaction: 'Hives' });
   expect((await account.record(allergy!.id)).data.reaction).toBe('Hives');
+}
+
+test.skipIf(POSTGRES_URL)('a data folder written by 0.1.0 opens with its account, records and file', async () => {
+  const server = newServer();
+  const archive = brotliDecompressSync(readFileSync(fixture('data-0.1.0.tar.br')));
+  mkdirSync(server.dataDir);
+  execFileSync('tar', ['-xf', '-', '-C', server.dataDir], { input: archive });
+  await expectTheFamilyOn(server);
+});
+
+test.runIf(POSTGRES_URL)('a backup made by 0.1.0 restores with its account, records and file', async () => {
+  const server = newServer(await newDatabase());
+  await server.command('restore', fixture('backup-0.1.0.zip'));
+  await expectTheFamilyOn(server);
 });

@@ -97,7 +97,7 @@ test("a deleted profile takes its records and files at once, frees its place, an
   expect(await send(account, next, marker)).toEqual(['stored', 'stored']);
   expect(await send(account, edited(sam, { name: 'Back' }), labs)).toEqual(['profile_deleted', 'profile_deleted']);
   expect((await account.sync()).changes).toEqual([{ ...marker, data: {} }, next]);
-  expect(hasBytes()).toBe(false);
+  expect(await hasBytes()).toBe(false);
   expect(await scene.services.db.prisma.user.findFirst()).toMatchObject({ recordCount: 2, profileCount: 1 });
 });
 

@@ -25,6 +25,9 @@ interface Fixtures {
   pageErrors: Error[];
 }
 
+/** The log is searched for health data and secrets at the end, so it should say all that it can. */
+const VERBOSE = { LOG_LEVEL: 'debug' };
+
 function collectErrors(context: BrowserContext, errors: Error[]): void {
   context.on('weberror', (event) => errors.push(event.error()));
 }
@@ -35,7 +38,7 @@ export const test = base.extend<Fixtures, { sharedServer: Server }>({
 
   sharedServer: [
     async ({}, use) => {
-      const server = new Server();
+      const server = new Server(VERBOSE);
       await use(server);
       await server.dispose();
     },
@@ -45,7 +48,7 @@ export const test = base.extend<Fixtures, { sharedServer: Server }>({
   newServer: async ({}, use) => {
     const servers: Server[] = [];
     await use((settings, cli) => {
-      const server = new Server(settings, cli);
+      const server = new Server({ ...VERBOSE, ...settings }, cli);
       servers.push(server);
       return server;
     });

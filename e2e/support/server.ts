@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
+import { requireCleanLog } from './leaks';
+
 export const builtCommand = resolve(import.meta.dirname, '../../backend/dist/cli.js');
 export const builtApp = resolve(import.meta.dirname, '../../mobile/dist');
 
@@ -79,6 +81,7 @@ export class Server {
   async dispose(): Promise<void> {
     await this.kill();
     rmSync(this.folder, { recursive: true, force: true });
+    requireCleanLog(this.log, this.settings);
   }
 
   // Neither the developer's environment nor a .env file may point a test at a real database.

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
 import { afterAll, beforeAll } from 'vitest';
 
 import { openTestServer } from '../support/server';
@@ -6,10 +9,17 @@ import { openTestServer } from '../support/server';
 export function sharedServer() {
   const shared = { url: '' };
   let server;
+  const balancer = createServer((request, response) => server.next().app.routing(request, response));
+  // A test that is busy for a while must not find its connection closed under it.
+  balancer.keepAliveTimeout = 0;
   beforeAll(async () => {
     server = await openTestServer();
-    shared.url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+    await once(balancer.listen(0, '127.0.0.1'), 'listening');
+    shared.url = `http://127.0.0.1:${balancer.address().port}`;
   });
-  afterAll(() => server.close());
+  afterAll(() => {
+    balancer.close().closeAllConnections();
+    return server.close();
+  });
   return shared;
 }

@@ -6,11 +6,11 @@ import pg from 'pg';
 import { TABLES, type Database } from '../../src/db/database';
 import { migrate } from '../../src/db/migrate';
 import { databaseOn, START_PARAMS } from '../../src/db/pglite';
-import { openPostgres } from '../../src/db/postgres';
-import type { Log } from '../../src/log';
 
 /** Set it to run the same tests on PostgreSQL. Its user must be able to create databases. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+export const TOKEN_SECRET = 'a secret for tests, and for nothing else';
 
 export async function queryOnce(url: string, statement: string) {
   const client = new pg.Client(url);
@@ -24,19 +24,14 @@ export async function createPostgresDatabase() {
   await queryOnce(POSTGRES_URL!, `CREATE DATABASE ${name}`);
   const url = new URL(POSTGRES_URL!);
   url.pathname = name;
-  return { url: url.href, drop: () => queryOnce(POSTGRES_URL!, `DROP DATABASE ${name} WITH (FORCE)`) };
+  return {
+    settings: { DATABASE_URL: url.href, TOKEN_SECRET },
+    drop: () => queryOnce(POSTGRES_URL!, `DROP DATABASE ${name} WITH (FORCE)`),
+  };
 }
 
-async function openEmpty(log: Log): Promise<Database> {
-  if (!POSTGRES_URL) return databaseOn(await PGlite.create({ startParams: START_PARAMS }));
-  const { url, drop } = await createPostgresDatabase();
-  const db = openPostgres(url, log);
-  return { ...db, close: () => db.close().finally(drop) };
-}
-
-/** PostgreSQL if there is one for tests, and otherwise PGlite in memory. */
-export async function openTestDatabase(log: Log): Promise<Database> {
-  const db = await openEmpty(log);
+export async function openInMemory(): Promise<Database> {
+  const db = databaseOn(await PGlite.create({ startParams: START_PARAMS }));
   await migrate(db);
   return db;
 }

@@ -3,14 +3,21 @@ import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 
 const { writeSync, fsyncSync } = fs;
+const noSpace = () => Object.assign(new Error('No space left'), { code: 'ENOSPC' });
 const { statfs } = fs.promises;
 
 fs.promises.statfs = async (path) => ({ ...(await statfs(path)), ...(fs.existsSync('nearly-full') && { bavail: 1 }) });
 
 fs.writeSync = (descriptor, ...rest) => {
-  if (descriptor > 2 && fs.existsSync('full')) throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+  if (descriptor > 2 && fs.existsSync('full')) throw noSpace();
   return writeSync(descriptor, ...rest);
 };
+
+// Streams, and so uploads, write through these.
+for (const name of ['write', 'writev']) {
+  const write = fs[name];
+  fs[name] = (...args) => (fs.existsSync('full') ? process.nextTick(args.at(-1), noSpace()) : write(...args));
+}
 
 fs.fsyncSync = (descriptor) => {
   fsyncSync(descriptor);
