@@ -1,3 +1,5 @@
+export const NETWORK_GZIPS = false;
+
 const EVENTS = ['online', 'offline'] as const;
 
 // In Chromium netinfo listens to `navigator.connection` alone, and not to these.

@@ -1,5 +1,6 @@
 import { createApi, isRefusal, refusalMessage, RefusedError, type Api } from '@care-binder/core/api';
 
+import { NETWORK_GZIPS } from '@/platform/network';
 import { useSettings } from '@/stores/settings';
 
 import { readToken } from './token';
@@ -16,7 +17,7 @@ export function onSessionEnded(handler: (ending: SessionEnding) => Promise<void>
 
 /** For calls that need no session, or that are made before a session becomes this device's. */
 export function apiWith(token: string | null): Api {
-  return createApi({ baseUrl: useSettings.getState().serverUrl, token: () => token });
+  return createApi({ baseUrl: useSettings.getState().serverUrl, token: () => token, gzipsItself: NETWORK_GZIPS });
 }
 
 async function inSession<Reply>(call: (client: Api) => Promise<Reply>): Promise<Reply> {

@@ -28,6 +28,8 @@ export interface ApiOptions {
   baseUrl: string;
   /** Read before every call. */
   token?: () => string | null | undefined | Promise<string | null | undefined>;
+  /** React Native compresses text that is labelled gzip, and on Android takes that label off any other body. */
+  gzipsItself?: boolean;
 }
 
 /** Where a file transfer goes. Transfers are the platform's own, so that bytes never pass through JavaScript. */
@@ -56,19 +58,26 @@ export interface Api {
   exportEndpoint(): Promise<Endpoint>;
 }
 
+async function gzipped(text: string): Promise<ArrayBufferLike> {
+  const { gzipSync, strToU8 } = await import('fflate');
+  // A copy, since the result is a view on a larger buffer.
+  return gzipSync(strToU8(text), { level: 1 }).slice().buffer;
+}
+
 /** A large sync shrinks to about a sixth, which matters on a phone's uplink. */
-async function encode(body: object | undefined, path: string): Promise<{ data?: unknown; headers?: object }> {
+async function encode(
+  body: object | undefined,
+  path: string,
+  gzipsItself: boolean,
+): Promise<{ data?: unknown; headers?: object }> {
   if (!body) return {};
   const json = JSON.stringify(body);
   const headers = { 'Content-Type': 'application/json' };
   if (path !== '/sync' || json.length < WORTH_COMPRESSING) return { data: json, headers };
-  const { gzipSync, strToU8 } = await import('fflate');
-  // A copy, since the result is a view on a larger buffer.
-  const data = gzipSync(strToU8(json), { level: 1 }).slice().buffer;
-  return { data, headers: { ...headers, 'Content-Encoding': 'gzip' } };
+  return { data: gzipsItself ? json : await gzipped(json), headers: { ...headers, 'Content-Encoding': 'gzip' } };
 }
 
-export function createApi({ baseUrl, token }: ApiOptions): Api {
+export function createApi({ baseUrl, token, gzipsItself = false }: ApiOptions): Api {
   // Replies arrive as text whatever their status, since only their content tells this server from a portal.
   const http = axios.create({ responseType: 'text', validateStatus: null, transformRequest: [] });
 
@@ -85,7 +94,7 @@ export function createApi({ baseUrl, token }: ApiOptions): Api {
   ): (body?: object) => Promise<Reply> {
     return async (body) => {
       const { url, headers: signedIn } = await endpoint(path);
-      const response = await encode(body, path)
+      const response = await encode(body, path, gzipsItself)
         .then(({ data, headers }) =>
           http.request<string>({ url, method, data, timeout, headers: { ...signedIn, ...headers } }),
         )
