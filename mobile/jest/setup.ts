@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+import './hermes';
+
 // A limit for a hang: the first render also compiles the screens.
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -59,7 +59,8 @@ const zoneFormats = new Map<string, Intl.DateTimeFormat>();
 function zoneName(moment: Instant, timeZone: string): string {
   const format = zoneFormats.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' });
   zoneFormats.set(timeZone, format);
-  return format.formatToParts(new Date(moment)).find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+  // What follows the date. On iOS `formatToParts` would cut "GMT+1" at the sign, and name another zone.
+  return format.format(new Date(moment)).replace(/^[^A-Z]+/, '') || timeZone;
 }
 
 /** The time in `timeZone`, with the zone named when its clocks differ from the device's. */

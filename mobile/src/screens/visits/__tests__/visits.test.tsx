@@ -89,3 +89,14 @@ test('the list leads to a visit, and the visit to its sheet', async () => {
   expect(screen.getByText('Keep a sleep log')).toBeOnTheScreen();
   expect(screen.getByText('Allergies not recorded')).toBeOnTheScreen();
 });
+
+test('a visit in another zone names that zone in full', async () => {
+  const abroad = { provider: 'Dr. Rao', startsAt: '2026-01-12T04:15:00Z', timeZone: 'Asia/Kathmandu' };
+  const changes = [
+    create('profile', sam, sam, { name: 'Sam', dateOfBirth: '2019-03-02' }),
+    create('visit', visitId, sam, abroad),
+  ];
+  await renderApp({ changes, path: `/profiles/${sam}/view/visit/${visitId}` });
+
+  expect(await screen.findByText(/10:00.* GMT\+5:45/)).toBeOnTheScreen();
+});
