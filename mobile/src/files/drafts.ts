@@ -76,5 +76,11 @@ export function createDocument(
   profileId: string,
   details: DocumentDetails,
 ): Change {
-  return create('document', id, profileId, { ...details, mimeType, sizeBytes, sha256 });
+  return create('document', id, profileId, {
+    addedAt: new Date().toISOString(),
+    ...details,
+    mimeType,
+    sizeBytes,
+    sha256,
+  });
 }

@@ -69,8 +69,13 @@ function BatchForm({ params, defaultValues }: { params: AddingParams; defaultVal
       toast(t(intake.isBusy ? 'documents.add.wait' : 'documents.add.nothing'));
       return false;
     }
+    const now = Date.now();
     const isSaved = await save(
-      files.map((file) => createDocument(file, profileId, detailsOf(values, titleFieldOf(file)))),
+      files.map((file, index) => {
+        // A millisecond apart, so that the list shows them in the order in which they were picked.
+        const addedAt = new Date(now - index).toISOString();
+        return createDocument(file, profileId, { ...detailsOf(values, titleFieldOf(file)), addedAt });
+      }),
     );
     if (isSaved) toast(t('documents.add.saved', { count: files.length }));
     return isSaved;

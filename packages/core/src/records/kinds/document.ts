@@ -18,10 +18,11 @@ export const document = defineKind(
     mimeType: internal(z.enum(DOCUMENT_TYPES)),
     sizeBytes: internal(z.int().check(z.gte(1), z.lte(LIMITS.fileBytes))),
     sha256: optional(internal(z.string().check(z.regex(/^[0-9a-f]{64}$/)))),
+    addedAt: optional(internal(z.iso.datetime())),
   },
   {
     title: ({ title }) => title,
-    sortKey: ({ docDate }) => docDate,
+    sortKey: ({ docDate, addedAt }) => (addedAt ? `${docDate} ${addedAt}` : docDate),
     newestFirst: true,
     facet: ({ category }) => category,
   },
