@@ -2,8 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// SQLite in the browser and the PDF viewer's decoders are WebAssembly files, and its fonts are .pfb.
-config.resolver.assetExts.push('wasm', 'pfb');
+// SQLite in the browser and the PDF viewer's decoders are WebAssembly files, its fonts .pfb and its encodings .bcmap.
+config.resolver.assetExts.push('wasm', 'pfb', 'bcmap');
 
 // A module is evaluated at its first use rather than at launch, so Emergency waits for nothing that it does not show.
 config.transformer.getTransformOptions = async () => ({

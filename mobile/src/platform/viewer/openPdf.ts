@@ -6,7 +6,7 @@ import {
   type PDFWorker,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { resourceFactory } from './pdfResources';
+import { bundledResources } from './pdfResources';
 import { CHUNK_BYTES, readBytes } from './readBytes';
 import type { Paper, Sheet, ViewerProps } from './types';
 
@@ -37,7 +37,6 @@ export async function openPdf(props: ViewerProps, signal: AbortSignal, worker?: 
     void readBytes(read, start, end)
       .then((bytes) => signal.aborted || range.onDataRange(start, bytes))
       .catch(() => onProblem('unreadable'));
-  const Resources = resourceFactory(() => void onProblem('incomplete'));
   const task = getDocument({
     range,
     worker,
@@ -47,9 +46,7 @@ export async function openPdf(props: ViewerProps, signal: AbortSignal, worker?: 
     disableStream: true,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
-    WasmFactory: Resources,
-    StandardFontDataFactory: Resources,
-    CMapReaderFactory: Resources,
+    ...bundledResources(() => void onProblem('incomplete')),
   });
   signal.addEventListener('abort', () => void task.destroy());
   const pdf = await task.promise;
