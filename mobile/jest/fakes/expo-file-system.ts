@@ -1,5 +1,7 @@
 import { posix } from 'node:path';
 
+import { Platform } from 'react-native';
+
 export interface Reply {
   status: number;
   body: string | Uint8Array;
@@ -44,6 +46,8 @@ class Entry {
   constructor(...parts: (string | Entry)[]) {
     this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
     if (!/^\w+:\/\//.test(this.uri)) throw new Error(`Not an absolute address: ${this.uri}`);
+    // The library leaves square brackets unescaped, and Java's URI refuses them.
+    if (Platform.OS === 'android' && /[[\]]/.test(this.uri)) throw new Error('Illegal character in path');
   }
 
   get name(): string {
@@ -134,10 +138,14 @@ export class File extends Entry {
     this.uri = to.uri;
   }
 
-  /** Resolves on a 4xx or a 5xx too. It sends a form only when told to. */
+  /** Resolves on a 4xx or a 5xx too. It sends a form only when told to, which iOS first writes to the cache. */
   async upload(url: string, { headers = {}, uploadType, fieldName, parameters }: TransferOptions = {}): Promise<Reply> {
     const isForm = uploadType === UploadType.MULTIPART && fieldName === 'file';
-    return phone.answer({ url, headers, bytes: await this.bytes(), fields: isForm ? parameters : undefined });
+    const bytes = await this.bytes();
+    const form = isForm && Platform.OS === 'ios' ? leaveInCache(`uploads/${this.name}`, bytes) : '';
+    return phone
+      .answer({ url, headers, bytes, fields: isForm ? parameters : undefined })
+      .finally(() => phone.files.delete(form));
   }
 }
 

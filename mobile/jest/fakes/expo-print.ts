@@ -1,15 +1,14 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
 import type { FilePrintOptions, FilePrintResult } from 'expo-print';
+
+import { leaveInCache } from './expo-file-system';
 
 /** Like the real one, it leaves a file with a random name in the cache. Its two pages hold only a line. */
 export const printToFileAsync = jest.fn(
   async ({ width = 612, height = 792 }: FilePrintOptions): Promise<FilePrintResult> => {
     const pdf = await PDFDocument.create();
     for (const y of [1, 2]) pdf.addPage([width, height]).drawLine({ start: { x: 0, y }, end: { x: width, y } });
-    const file = new File(Paths.cache, `${randomUUID()}.pdf`);
-    file.write(await pdf.save());
-    return { uri: file.uri, numberOfPages: pdf.getPageCount() };
+    return { uri: leaveInCache(`Print/${randomUUID()}.pdf`, await pdf.save()), numberOfPages: pdf.getPageCount() };
   },
 );

@@ -1,16 +1,13 @@
-import { useImperativeHandle, type ReactElement, type Ref } from 'react';
-import { View } from 'react-native';
+import { runInNewContext } from 'node:vm';
 
-// Outside a release build, Expo finds a DOM component's page through the development server.
-jest.doMock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
-  default: () => ({ url: 'http://localhost' }),
-}));
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-/** The scripts that the app has sent into any web view. */
-export const injected: string[] = [];
+import { WebPage, type WebViewProps } from '../webPage';
 
-/** Runs no page. A test plays the page's part through `onMessage`. */
-export function WebView({ ref, ...props }: { ref?: Ref<object> }): ReactElement {
-  useImperativeHandle(ref, () => ({ injectJavaScript: (script: string) => injected.push(script) }));
-  return <View testID="web-view" {...props} />;
+export function WebView(props: WebViewProps): ReactElement {
+  // There it is defined by a script that runs once the page has loaded, which is after the page has called it.
+  if (Platform.OS === 'android') throw new Error('injectedObjectJson is not a function');
+  // The real one puts the JSON between backticks, and escapes nothing.
+  return <WebPage {...props} json={runInNewContext(`\`${JSON.stringify(props.injectedJavaScriptObject)}\``)} />;
 }

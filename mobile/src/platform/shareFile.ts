@@ -9,17 +9,19 @@ export interface OutgoingFile {
   /** With its extension. `fileNameOf` makes one from a title. */
   name: string;
   mimeType: string;
-  /** Text, bytes, a file on the device (which is copied), or something to fetch from the server. */
+  /** Text, bytes, a file on the device (which is copied), or a ZIP archive to fetch from the server. */
   content: string | Uint8Array | { uri: string } | Endpoint;
 }
 
 /** What `shareFile` does here, for the words on its button. */
 export const SHARE_ACTION: 'share' | 'download' = 'share';
 
-/** A download's headers are not to be had, so a Wi-Fi portal's page is known by how it begins. */
+const ZIP_START = 'PK';
+
+/** A download's headers are not to be had, so the archive is told from a Wi-Fi portal's page by how it begins. */
 async function fetchInto(file: File, { url, headers }: Endpoint): Promise<void> {
   await File.downloadFileAsync(url, file, { headers });
-  if (file.size === 0 || /^(\xef\xbb\xbf)?\s*</.test(atob(await readBase64(file, 0, 64)))) throw new OfflineError();
+  if (atob(await readBase64(file, 0, ZIP_START.length)) !== ZIP_START) throw new OfflineError();
 }
 
 /** Opens the share sheet. The copy outlives the call, since the receiving app may read it later. */

@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const OUR_FOLDER = 'passing';
 
-/** The pickers and the image manipulator leave their copies in the other three. */
-const FOLDERS = [OUR_FOLDER, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+/** Libraries leave their copies in the others, as when the app is closed during a print or an upload. */
+const FOLDERS = [OUR_FOLDER, 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print', 'uploads'];
 
 /** A place in the cache, with nothing at it yet. Phones only. */
 export function temporaryFile(name: string): File {

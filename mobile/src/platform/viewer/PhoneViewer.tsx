@@ -10,6 +10,11 @@ import { openPdf } from './openPdf';
 import type { ViewerProps } from './types';
 import { Viewer } from './Viewer';
 
-export default function PhoneViewer(props: ViewerProps & { dom?: DOMProps }): ReactElement {
-  return <Viewer {...props} openPdf={openPdf} />;
+interface PhoneViewerProps extends Omit<ViewerProps, 'password'> {
+  encodedPassword?: string;
+  dom?: DOMProps;
+}
+
+export default function PhoneViewer({ encodedPassword, ...props }: PhoneViewerProps): ReactElement {
+  return <Viewer {...props} password={encodedPassword && decodeURIComponent(encodedPassword)} openPdf={openPdf} />;
 }

@@ -13,7 +13,8 @@ const LONGEST_NAME = 60;
 /** A name that every file system takes, made from whatever someone typed. */
 export function fileNameOf(title: string, extension: string): string {
   const plain = title.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069\s/\\:*?"<>|%#]+/gu, ' ').replace(/^[. ]+/, '');
-  const stem = [...plain]
+  // Android's file API takes a name as part of an address, in which a square bracket is an error.
+  const stem = [...plain.replaceAll('[', '(').replaceAll(']', ')')]
     .slice(0, LONGEST_NAME)
     .join('')
     .replace(/[. ]+$/, '');

@@ -1,6 +1,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { LIMITS } from '@care-binder/core/records';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { nextFiles } from '@jest-support/fakes/expo-document-picker';
 import { phone } from '@jest-support/fakes/expo-file-system';
@@ -8,7 +8,7 @@ import { encoder } from '@jest-support/fakes/expo-image-manipulator';
 import { camera, nextPhotos } from '@jest-support/fakes/expo-image-picker';
 import { library } from '@jest-support/fakes/expo-media-library';
 import { shared } from '@jest-support/fakes/expo-sharing';
-import { injected } from '@jest-support/fakes/react-native-webview';
+import { injected } from '@jest-support/webPage';
 
 import { wipeDevice } from '@/stores/session';
 
@@ -94,20 +94,40 @@ test('pages that cannot fit legibly are refused, and stay on the form', async ()
   expect(screen.getByText('Page 8')).toBeOnTheScreen();
 });
 
+async function callFromPage(actionId, ...args) {
+  const { props } = await screen.findByTestId('web-view');
+  const message = { type: '$$native_action', data: { uid: 'first', actionId, args } };
+  await act(() => props.onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
+}
+
+test('a PDF’s password reaches the web view, whatever signs it has', async () => {
+  const password = 'a"b\\c`${d}';
+  await launch('documents');
+  await addFile('Locked.pdf', pdf);
+  await tap(/Locked/);
+  await callFromPage('onProblem', 'locked');
+  await fireEventAsync.changeText(await screen.findByLabelText('PDF password'), password);
+  await tap('Open');
+
+  const { props } = await screen.findByTestId('web-view');
+  expect(decodeURIComponent(props.pageProps.encodedPassword)).toBe(password);
+});
+
 test('after iOS moves the app’s folder, a PDF still reaches the web view and the share sheet', async () => {
   await launch('documents');
-  await addFile('CBC 1/2.pdf', pdf);
+  await addFile('CBC [1/2].pdf', pdf);
   phone.moveContainer();
   await tap(/CBC/);
 
   const { props } = await screen.findByTestId('web-view');
-  expect(props.injectedJavaScriptObject.initialProps.props).toMatchObject({ isPdf: true, sizeBytes: pdf.length });
-  const message = { type: '$$native_action', data: { uid: 'first', actionId: 'read', args: [1, 4] } };
-  await act(() => props.onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
+  expect(props.pageProps).toMatchObject({ isPdf: true, sizeBytes: pdf.length });
+  await callFromPage('read', 1, 4);
   expect(injected.at(-1)).toContain(`"result":"${btoa('PDF')}"`);
 
   await tap('Share');
-  await waitFor(() => expect(shared.at(-1)).toEqual({ name: 'CBC 1 2.pdf', mimeType: 'application/pdf', bytes: pdf }));
+  await waitFor(() =>
+    expect(shared.at(-1)).toEqual({ name: 'CBC (1 2).pdf', mimeType: 'application/pdf', bytes: pdf }),
+  );
 
   await act(() => wipeDevice());
   expect(phone.files.size).toBe(0);
@@ -126,5 +146,5 @@ test('an imported HEIC is saved to the photo library unchanged, once that is all
   library.isAllowed = true;
   await tap('Save to photos');
   expect(await screen.findByText('Saved to your photos')).toBeOnTheScreen();
-  expect(library.photos).toEqual([{ name: 'Rash.heic', bytes: heic }]);
+  expect(library.photos).toEqual([{ name: 'care-binder.heic', bytes: heic }]);
 });

@@ -60,6 +60,8 @@ export function goOnline() {
 
   axios.defaults.adapter = async ({ url, data }) => {
     if (!url.endsWith('/sync')) throw new Error('Network Error');
+    // React Native compresses text itself. Bytes that were compressed already lose their label on Android.
+    if (typeof data !== 'string') return { status: 400, data: '' };
     const { changes } = JSON.parse(data);
     for (const record of changes) records.set(record.id, record);
     const reply = {
@@ -74,6 +76,7 @@ export function goOnline() {
   };
 
   const server = {
+    records,
     files,
     receive(id, bytes) {
       files.set(id, bytes);

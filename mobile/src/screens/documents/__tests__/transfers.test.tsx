@@ -1,11 +1,12 @@
 import { create } from '@care-binder/core/records';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
 import { phone } from '@jest-support/fakes/expo-file-system';
 import { shared } from '@jest-support/fakes/expo-sharing';
 
 import { shareFile } from '@/platform/shareFile';
+import { wipeDevice } from '@/stores/session';
 
 import { addFile, documents, factsOf, filesIn, goOnline, launch, pdf, sam, sync, tap } from './phone';
 
@@ -63,10 +64,37 @@ test('a Wi-Fi portal’s page is never shared in the place of a file from the se
     mimeType: 'application/zip',
     content: { url: 'https://binder.example', headers: {} },
   };
-  phone.answer = async () => PORTAL;
-  await expect(shareFile(archive)).rejects.toThrow('could not reach the server');
+  for (const body of [PORTAL.body, ' '.repeat(100) + PORTAL.body, 'Please log in', '']) {
+    phone.answer = async () => ({ status: 200, body });
+    await expect(shareFile(archive)).rejects.toThrow('could not reach the server');
+  }
 
-  phone.answer = async () => ({ status: 200, body: 'PK' });
+  phone.answer = async () => ({ status: 200, body: 'PK\x03\x04' });
   await shareFile(archive);
-  expect(shared.map(({ bytes }) => String.fromCharCode(...bytes))).toEqual(['PK']);
+  expect(shared.map(({ bytes }) => String.fromCharCode(...bytes))).toEqual(['PK\x03\x04']);
+});
+
+test('a sync that is large enough to be compressed reaches the server', async () => {
+  const plans = [1, 2].map(() =>
+    create('carePlan', randomUUID(), sam, { title: 'Feeds', body: 'Slowly. '.repeat(6000) }),
+  );
+  await launch('documents', plans);
+  const server = goOnline();
+  await sync();
+
+  expect(server.records.size).toBe(3);
+});
+
+test('an upload that never ended leaves no copy behind a wipe', async () => {
+  await launch('documents');
+  await addFile('Letter.pdf', pdf);
+  goOnline();
+  let hangUp;
+  phone.answer = () => new Promise((_, reject) => (hangUp = reject));
+  await sync();
+  await waitFor(() => expect(hangUp).toBeDefined());
+  await act(() => wipeDevice());
+
+  expect(phone.files.size).toBe(0);
+  await act(async () => hangUp(new Error('Cancelled')));
 });

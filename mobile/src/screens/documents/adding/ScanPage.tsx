@@ -33,7 +33,7 @@ export function ScanPage({ page, number, isLast, onMove, onTurn, onRemove }: Sca
       </View>
       <Stack grow gap="xs">
         <Inline style={styles.heading}>
-          <Text variant="title">{t('documents.scan.page', { number })}</Text>{' '}
+          <Text variant="title">{t('documents.scan.page', { number })}</Text>
           <IconButton icon="trash-2" label={t('documents.scan.remove', { number })} onPress={onRemove} />
         </Inline>
         <Inline wrap gap="xs">

@@ -23,7 +23,7 @@ export function DocumentActions({ document }: { document: BinderRecord<'document
 
   const share = handOver((original) => shareFile({ name, mimeType, content: { uri: uriOf(original) } }));
   const saveToPhotos = handOver(async (original) =>
-    toast(t(`documents.viewer.photos.${await saveToPhotoLibrary(original, name)}`)),
+    toast(t(`documents.viewer.photos.${await saveToPhotoLibrary(original, EXTENSIONS[mimeType])}`)),
   );
 
   async function togglePin(): Promise<void> {
