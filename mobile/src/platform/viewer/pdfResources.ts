@@ -10,7 +10,7 @@ const FILES: Addresses = {
   'FoxitDingbats.pfb': require('pdfjs-dist/standard_fonts/FoxitDingbats.pfb'),
 };
 
-/** The usual encodings of Chinese, Japanese and Korean. Every device stores these, so pdf.js's other 147 are left out. */
+/** The usual encodings of Chinese, Japanese and Korean. Every device stores these, so the rarer ones are left out. */
 const CHARACTER_MAPS: Addresses = {
   'Adobe-GB1-UCS2': require('pdfjs-dist/cmaps/Adobe-GB1-UCS2.bcmap'),
   'UniGB-UCS2-H': require('pdfjs-dist/cmaps/UniGB-UCS2-H.bcmap'),
@@ -28,6 +28,8 @@ const CHARACTER_MAPS: Addresses = {
   'UniJIS-UTF16-H': require('pdfjs-dist/cmaps/UniJIS-UTF16-H.bcmap'),
   '90ms-RKSJ-H': require('pdfjs-dist/cmaps/90ms-RKSJ-H.bcmap'),
   '90msp-RKSJ-H': require('pdfjs-dist/cmaps/90msp-RKSJ-H.bcmap'),
+  'EUC-H': require('pdfjs-dist/cmaps/EUC-H.bcmap'),
+  H: require('pdfjs-dist/cmaps/H.bcmap'),
   'Adobe-Korea1-UCS2': require('pdfjs-dist/cmaps/Adobe-Korea1-UCS2.bcmap'),
   'UniKS-UCS2-H': require('pdfjs-dist/cmaps/UniKS-UCS2-H.bcmap'),
   'UniKS-UTF16-H': require('pdfjs-dist/cmaps/UniKS-UTF16-H.bcmap'),
