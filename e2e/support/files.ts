@@ -1,10 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
-import type { RecordData } from '@care-binder/core/records';
+import { PDFDocument, PDFString, StandardFonts, type PDFContext, type PDFPageLeaf } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
-
-import type { Account } from './account';
 
 export const MEGABYTE = 1024 * 1024;
 
@@ -16,6 +13,11 @@ export const HEIC = Buffer.from(
 );
 const JPEG_2000 = Buffer.from(
   'AAAADGpQICANCocKAAAAFGZ0eXBqcDIgAAAAAGpwMiAAAAAtanAyaAAAABZpaGRyAAAAQAAAAEAAAwcHAAAAAAAPY29scgEAAAAAABAAAAD0anAyY/9P/1EALwAAAAAAQAAAAEAAAAAAAAAAAAAAAEAAAABAAAAAAAAAAAAAAwcBAQcBAQcBAf9SAAwAAAABAQUEBAAB/1wAE0BASEhQSEhQSEhQSEhQSEhQ/2QAJQABQ3JlYXRlZCBieSBPcGVuSlBFRyB2ZXJzaW9uIDIuNS4w/5AACgAAAAAAbQAB/5PPpBgIkIreDAz73f6QoAKL1NoQgMfAGAgYn8fAGAFgi4DGIBcq4TjGIBfW4ziAz4BgIW4MZFcJzhAiGg5kgM+AUDXyP+N9z4BQNp5B432AxKBe+sU/m8+8GF+mxz//Cv/Z',
+  'base64',
+);
+// A stencil whose left half is inked: a page segment, and a region of Group 4 fax data.
+const JBIG2 = Buffer.from(
+  'AAAAADAAAQAAABMAAABAAAAAQAAAAAAAAAAAAAAAAAAAASYAAQAAADAAAABAAAAAQAAAAAAAAAAAAAEmoNX///////////////////////////////gAgAg=',
   'base64',
 );
 
@@ -38,15 +40,41 @@ export async function makePdf({ pages = 1, sizeBytes = 16, password }: PdfOption
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
 
-/** One page that is all JPEG 2000, as many scanners write. */
-export async function makeScannedPdf(): Promise<Buffer> {
+async function onePagePdf(draw: (context: PDFContext, page: PDFPageLeaf) => string): Promise<Buffer> {
   const pdf = await PDFDocument.create();
   const { context } = pdf;
-  const image = { Subtype: 'Image', Width: 64, Height: 64, ColorSpace: 'DeviceRGB', Filter: 'JPXDecode' };
   const { node } = pdf.addPage([600, 600]);
-  const name = node.newXObject('Scan', context.register(context.stream(JPEG_2000, image)));
-  node.addContentStream(context.register(context.stream(`600 0 0 600 0 0 cm ${name} Do`)));
+  node.addContentStream(context.register(context.stream(draw(context, node))));
   return Buffer.from(await pdf.save());
+}
+
+/** One page that is all picture, in the encodings that scanners write. */
+export function makeScannedPdf(encoding: 'JPEG 2000' | 'JBIG2'): Promise<Buffer> {
+  const [bytes, format] =
+    encoding === 'JBIG2'
+      ? [JBIG2, { Filter: 'JBIG2Decode', ImageMask: true }]
+      : [JPEG_2000, { Filter: 'JPXDecode', ColorSpace: 'DeviceRGB' }];
+  return onePagePdf((context, page) => {
+    const image = context.stream(bytes, { Subtype: 'Image', Width: 64, Height: 64, ...format });
+    const name = page.newXObject('Scan', context.register(image));
+    return `0 0 1 rg 0 0 600 600 re f 1 0 0 rg 600 0 0 600 0 0 cm ${name} Do`;
+  });
+}
+
+/** Its font is named and not embedded, so the text can be read only through character maps. */
+export function makeChinesePdf(text: string): Promise<Buffer> {
+  return onePagePdf((context, page) => {
+    const font = { Type: 'Font', BaseFont: 'STSong-Light' };
+    const glyphs = {
+      ...font,
+      Subtype: 'CIDFontType0',
+      CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('GB1'), Supplement: 2 },
+      FontDescriptor: { Type: 'FontDescriptor', FontName: font.BaseFont, Flags: 6 },
+    };
+    const named = context.obj({ ...font, Subtype: 'Type0', Encoding: 'UniGB-UCS2-H', DescendantFonts: [glyphs] });
+    const codes = Buffer.from(text, 'utf16le').swap16().toString('hex');
+    return `BT ${page.newFontDictionary('Song', context.register(named))} 40 Tf 60 500 Td <${codes}> Tj ET`;
+  });
 }
 
 /** Twice as wide as it is high. */
@@ -73,29 +101,4 @@ export async function makeCameraPhoto(page: Page): Promise<Buffer> {
 
 export function sha256Of(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
-}
-
-/** A document with its file, as another device would have left it on the server. Resolves to its id. */
-export async function addDocument(
-  account: Account,
-  profileId: string,
-  fields: Partial<RecordData<'document'>> & { title: string },
-  bytes?: Buffer,
-): Promise<string> {
-  const file = bytes ?? (await makePdf());
-  const id = await account.add(profileId, 'document', {
-    category: 'letter',
-    docDate: '2026-05-04',
-    mimeType: 'application/pdf',
-    sizeBytes: file.length,
-    sha256: sha256Of(file),
-    ...fields,
-  });
-  await account.upload(id, file);
-  return id;
-}
-
-/** The server's copy of a document's file. */
-export async function storedFile(account: Account, id: string): Promise<Buffer> {
-  return Buffer.from(await (await account.fetch(`/documents/${id}/file`)).arrayBuffer());
 }

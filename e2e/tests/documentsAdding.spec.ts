@@ -1,16 +1,8 @@
 import { DocumentsPage } from '../pages/DocumentsPage';
 import { expect, expectAccessible } from '../support';
+import { storedFile } from '../support/documents';
 import { test } from '../support/documentsTab';
-import {
-  HEIC,
-  LOCATION,
-  makeCameraPhoto,
-  makePdf,
-  makePicture,
-  MEGABYTE,
-  sha256Of,
-  storedFile,
-} from '../support/files';
+import { HEIC, LOCATION, makeCameraPhoto, makePdf, makePicture, MEGABYTE, sha256Of } from '../support/files';
 import { readPdf } from '../support/pdf';
 
 test('Acceptance check 7: a 3 MB PDF lists under Lab, and goes from uploading to done', async ({

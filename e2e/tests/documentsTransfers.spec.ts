@@ -2,8 +2,9 @@ import { cpSync, rmSync } from 'node:fs';
 
 import { DocumentsPage } from '../pages/DocumentsPage';
 import { expect, expectAccessible } from '../support';
+import { addDocument, storedFile } from '../support/documents';
 import { test } from '../support/documentsTab';
-import { addDocument, makePdf, MEGABYTE, sha256Of, storedFile } from '../support/files';
+import { makePdf, MEGABYTE, sha256Of } from '../support/files';
 
 test('a file added offline opens at once, survives a restart, and is uploaded on reconnecting', async ({
   documents,
@@ -88,7 +89,7 @@ test('pinned and opened files open offline, and freeing space spares what is pin
   page,
   sam,
 }) => {
-  const pinned = await addDocument(account, sam, { title: 'Seizure plan', pinned: true });
+  const { id: pinned } = await addDocument(account, sam, { title: 'Seizure plan', pinned: true });
   await addDocument(account, sam, { title: 'Opened' });
   await addDocument(account, sam, { title: 'Untouched' });
   await device.sync();
@@ -127,8 +128,8 @@ test('a deleted document’s copy is kept for 30 days, and a deleted profile’s
   page,
   sam,
 }) => {
-  const deleted = await addDocument(account, sam, { title: 'Old', pinned: true });
-  const kept = await addDocument(account, sam, { title: 'New', pinned: true });
+  const { id: deleted } = await addDocument(account, sam, { title: 'Old', pinned: true });
+  const { id: kept } = await addDocument(account, sam, { title: 'New', pinned: true });
   await device.sync();
   await expect(documents.text(/^Uploaded$/)).toHaveCount(2);
   await account.remove(deleted);

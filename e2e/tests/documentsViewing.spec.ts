@@ -1,7 +1,8 @@
 import { DocumentsPage } from '../pages/DocumentsPage';
 import { expect, expectAccessible } from '../support';
+import { addDocument } from '../support/documents';
 import { test } from '../support/documentsTab';
-import { addDocument, HEIC, makeCameraPhoto, makePdf, makeScannedPdf } from '../support/files';
+import { HEIC, makeCameraPhoto, makeChinesePdf, makePdf, makeScannedPdf } from '../support/files';
 
 test('a long PDF draws only the pages near the screen, and keeps its place when zoomed', async ({
   documents,
@@ -28,7 +29,7 @@ test('a long PDF draws only the pages near the screen, and keeps its place when 
   await expect(documents.text('100 of 100')).toBeVisible();
 });
 
-test('scanned, locked and HEIC files open with no network, and a damaged one says so', async ({
+test('scanned, Chinese, locked and HEIC files open with no network, and a damaged one says so', async ({
   documents,
   device,
   page,
@@ -37,19 +38,25 @@ test('scanned, locked and HEIC files open with no network, and a damaged one say
   await device.goOffline();
   await page.reload();
   await documents.add({
-    'Scanned.pdf': await makeScannedPdf(),
+    'Scanned.pdf': await makeScannedPdf('JPEG 2000'),
+    'Faxed.pdf': await makeScannedPdf('JBIG2'),
+    'Chinese.pdf': await makeChinesePdf('左乙拉西坦'),
     'Locked.pdf': locked,
     'Rash.heic': HEIC,
     'Damaged.pdf': Buffer.from('%PDF-1.7\nand nothing more'),
   });
 
-  for (const title of ['Scanned', 'Rash']) {
+  for (const title of ['Scanned', 'Faxed', 'Rash']) {
     await documents.openRows(title);
     expect(await documents.redEdge()).toBe('left');
     await documents.tap('Rotate');
     await expect.poll(() => documents.redEdge()).toBe('top');
     await documents.tap('Back');
   }
+
+  await documents.openRows('Chinese');
+  await expect(documents.text('左乙拉西坦')).toBeAttached();
+  await documents.tap('Back');
 
   await documents.openRows('Damaged');
   await expect(documents.text('This file can’t be shown here')).toBeVisible();
@@ -99,6 +106,15 @@ test('the list is newest first, and searches titles and notes as plain text', as
   await expect(rows).toHaveCount(1);
 });
 
+test('documents of one date list the last added first, and a batch as it was picked', async ({ documents, page }) => {
+  const batch = ['Sheet A', 'Sheet B', 'Sheet C', 'Sheet D'];
+  for (const titles of [['Earlier'], batch, ['Later']]) {
+    await documents.add(Object.fromEntries(await Promise.all(titles.map(async (title) => [title, await makePdf()]))));
+  }
+
+  await expect(page.getByRole('button', { name: /\b20\d\d/ })).toContainText(['Later', ...batch, 'Earlier']);
+});
+
 test('a document added to a visit takes its date, is edited, and is deleted with undo', async ({
   documents,
   device,
@@ -108,9 +124,12 @@ test('a document added to a visit takes its date, is edited, and is deleted with
 }) => {
   const visitId = await account.add(sam, 'visit', { provider: 'Dr Rao', startsAt: '2025-11-03T15:00:00Z' });
   await device.sync();
-  await page.goto(`/profiles/${sam}/add-documents?visitId=${visitId}`);
+  await page.goto(`/profiles/${sam}/view/visit/${visitId}`);
+  await documents.tap('Photo or file');
   await documents.pick(documents.row('Choose files'), { 'Summary.pdf': await makePdf() });
   await documents.form.save({ Notes: 'Bring next time' });
+  await expect(page).toHaveURL(new RegExp(visitId));
+  await expect(documents.row('Summary')).toBeVisible();
   await documents.open(sam);
   await documents.openRows('Summary');
   await expect(documents.text(/3 November 2025|November 3, 2025/)).toBeVisible();
