@@ -26,6 +26,43 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for src/platform/primitives.web.tsx. `:where` lets any style win over them. */
+      :where(.bare) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(div.bare, button.bare) {
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.bare[dir]) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(button.bare:enabled) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .layer {
+        position: absolute;
+        inset: 0;
+        z-index: 1;
+        contain: strict;
+        outline: none;
+      }
+      .layer[aria-hidden='true'] {
+        z-index: 0;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
@@ -14,6 +14,7 @@ import { startFiles } from '@/files/start';
 import { queryClient, refreshQueriesOnChange } from '@/hooks/queryClient';
 import { linking } from '@/navigation/linking';
 import { RootStack } from '@/navigation/RootStack';
+import { View } from '@/platform/primitives';
 import { loadTypeface } from '@/platform/typeface';
 import { startClock } from '@/stores/clock';
 import { restoreSession, useSession } from '@/stores/session';

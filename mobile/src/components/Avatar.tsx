@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { avatarColors, radius } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 
 import { Text } from './Text';
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, space, tones, type Tone } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, radius, space, TAP_SIZE, type Color } from '@/constants/theme';
+import { Pressable } from '@/platform/primitives';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

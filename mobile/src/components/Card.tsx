@@ -1,7 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 
 import { Stack } from './Stack';
 import { Text } from './Text';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius, space, TAP_SIZE } from '@/constants/theme';
+import { Pressable, View } from '@/platform/primitives';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,20 +15,11 @@ interface CheckboxProps {
 }
 
 export function Checkbox({ label, hint, checked, onChange }: CheckboxProps): ReactElement {
-  // Browsers press only buttons with the space bar, which is the key that people use on a checkbox.
-  const spaceBar = {
-    onKeyDown(event: { key: string; preventDefault: () => void }): void {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onChange(!checked);
-    },
-  };
   return (
     <Pressable
       role="checkbox"
       aria-checked={checked}
       onPress={() => onChange(!checked)}
-      {...spaceBar}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={[styles.box, checked && styles.checked]}>

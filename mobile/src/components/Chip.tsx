@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radius, space, TAP_SIZE } from '@/constants/theme';
+import { Pressable } from '@/platform/primitives';
 
 import { Text } from './Text';
 

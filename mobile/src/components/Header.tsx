@@ -1,10 +1,11 @@
 import { t } from '@care-binder/core/i18n';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, column, space } from '@/constants/theme';
 import { useLeave } from '@/hooks/useLeave';
+import { View } from '@/platform/primitives';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';

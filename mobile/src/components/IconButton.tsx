@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius, TAP_SIZE } from '@/constants/theme';
+import { Pressable } from '@/platform/primitives';
 
 import { Icon, type IconName } from './Icon';
 

@@ -1,8 +1,9 @@
 import { t } from '@care-binder/core/i18n';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 import { useTypeface } from '@/platform/typeface';
 
 import { Icon, type IconName } from './Icon';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const percent = Math.round(fraction * 100);

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius, space, tones, type Tone } from '@/constants/theme';
+import { Pressable, View } from '@/platform/primitives';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

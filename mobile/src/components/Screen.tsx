@@ -1,11 +1,14 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, ScrollView, StyleSheet, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, column, space } from '@/constants/theme';
+import { View, ViewAboveKeyboard } from '@/platform/primitives';
 
 import { IconButton } from './IconButton';
+
+/** The tab bar keeps its screens clear of the home bar. */
+export const OverTabBar = createContext(false);
 
 interface FrameProps {
   header?: ReactNode;
@@ -29,9 +32,9 @@ export function Frame({
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
-  const isOverTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isOverTabBar = use(OverTabBar);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, plain && styles.plain]}>
+    <ViewAboveKeyboard style={[styles.frame, plain && styles.plain]}>
       {header}
       <View style={[styles.fill, { paddingLeft: left, paddingRight: right, paddingBottom: isOverTabBar ? 0 : bottom }]}>
         {!!pinned && <View style={styles.pinned}>{pinned}</View>}
@@ -45,7 +48,7 @@ export function Frame({
         </View>
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </ViewAboveKeyboard>
   );
 }
 
@@ -77,7 +80,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       {...scrolling}
       initialNumToRender={8}
       maxToRenderPerBatch={6}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={styles.content}
       {...props}
     />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
+import type { ViewProps } from '@/platform/primitiveProps';
+import { View } from '@/platform/primitives';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';

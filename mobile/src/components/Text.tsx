@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { colors, textVariants, type Color, type FontWeight, type TextVariant } from '@/constants/theme';
+import type { TextProps as PlainTextProps } from '@/platform/primitiveProps';
+import { Text as PlainText } from '@/platform/primitives';
 import { useTypeface } from '@/platform/typeface';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends PlainTextProps {
   variant?: TextVariant;
   color?: Color;
   weight?: FontWeight;
@@ -18,7 +20,7 @@ export function Text({ variant = 'body', color, weight, centered, level, style, 
   const typeface = useTypeface(weight ?? defaults.weight);
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
-    <NativeText
+    <PlainText
       {...heading}
       {...rest}
       style={[sizes[variant], typeface, inks[color ?? defaults.color], centered && styles.centered, style]}
@@ -46,4 +48,4 @@ const sizes = stylesFor(textVariants, ({ fontSize, lineHeight }, name) => ({
   ...(name === 'section' && { textTransform: 'uppercase', letterSpacing: 0.8 }),
 }));
 
-const inks = stylesFor<Color, string>(colors, (color) => ({ color }));
+export const inks = stylesFor<Color, string>(colors, (color) => ({ color }));

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, space } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 import { dismissToast, useToast } from '@/stores/toast';
 
 import { Button } from './Button';

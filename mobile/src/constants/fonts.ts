@@ -7,3 +7,5 @@ export const fontFiles: Record<FontWeight, number> = {
   '800': require('@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf'),
   '900': require('@expo-google-fonts/nunito/900Black/Nunito_900Black.ttf'),
 };
+
+export const iconFile: number = require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf');

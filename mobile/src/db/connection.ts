@@ -9,18 +9,19 @@ export async function openConnection(): Promise<SqlConnection> {
   await databaseTurn();
   const database = await openDatabaseAsync(DATABASE_NAME);
   // Preparing and finalizing are each a trip to another thread, and the store has only a few dozen statements.
-  const prepared = new Map<string, SQLiteStatement>();
+  // Reads overlap, so a statement is taken off this shelf while it runs.
+  const idle = new Map<string, SQLiteStatement[]>();
 
   return {
     exec: (script) => database.execAsync(script),
     async all<Row>(text: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
-      const statement = prepared.get(text) ?? (await database.prepareAsync(text));
-      prepared.set(text, statement);
+      const statement = idle.get(text)?.pop() ?? (await database.prepareAsync(text));
       try {
-        return await (await statement.executeAsync<Row>([...parameters])).getAllAsync();
+        const rows = await (await statement.executeAsync<Row>([...parameters])).getAllAsync();
+        idle.set(text, [...(idle.get(text) ?? []), statement]);
+        return rows;
       } catch (error) {
         // A failed statement raises its error again when it is next reset, or finalized.
-        prepared.delete(text);
         await statement.finalizeAsync().catch(() => undefined);
         throw error;
       }

@@ -3,10 +3,11 @@ import { formatClockTime, formatDate, formatTime } from '@care-binder/core/forma
 import { t } from '@care-binder/core/i18n';
 import { isUnreadable, readTime, type Reading } from '@care-binder/core/input';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Input } from '@/components/Input';
 import { Inline } from '@/components/Stack';
+import { View } from '@/platform/primitives';
 
 import { DateInput, echoDate, readTypedDate } from './DateField';
 import { FieldFrame, type FieldProps } from './FieldFrame';

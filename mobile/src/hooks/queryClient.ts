@@ -1,5 +1,5 @@
 import type { Kind } from '@care-binder/core/records';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
 import { onBinderChange } from '@/db';
 
@@ -15,6 +15,12 @@ export const queryClient = new QueryClient({
     queries: { networkMode: 'always', staleTime: Infinity, retry: false },
     mutations: { networkMode: 'always' },
   },
+});
+
+// Answers that arrive together are drawn together, and not each in a turn of its own.
+const notices: (() => void)[] = [];
+notifyManager.setScheduler((notice) => {
+  if (notices.push(notice) === 1) setTimeout(() => notices.splice(0).forEach((notify) => notify()));
 });
 
 export function refreshQueriesOnChange(): () => void {

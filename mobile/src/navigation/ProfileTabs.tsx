@@ -1,16 +1,17 @@
 import { t } from '@care-binder/core/i18n';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createElement, type ReactElement } from 'react';
 
 import { CrashGuard } from '@/components/CrashGuard';
+import { OverTabBar } from '@/components/Screen';
 import { useRecord } from '@/hooks/useBinder';
+import { createTabNavigator } from '@/platform/navigators';
 import { MissingRecord } from '@/screens/records/MissingRecord';
 
 import { allAreas } from './areas';
 import { TAB_ICONS, TabBar } from './TabBar';
 import type { ScreenProps, TabName, TabParams } from './types';
 
-const Tabs = createBottomTabNavigator<TabParams>();
+const Tabs = createTabNavigator<TabParams>();
 
 export function ProfileTabs({ route }: ScreenProps<'Profile'>): ReactElement {
   const { profileId } = route.params;
@@ -24,7 +25,11 @@ export function ProfileTabs({ route }: ScreenProps<'Profile'>): ReactElement {
       backBehavior="none"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ children }) => (
+        <OverTabBar value>
+          <CrashGuard>{children}</CrashGuard>
+        </OverTabBar>
+      )}
     >
       {(Object.keys(TAB_ICONS) as TabName[]).map((name) => {
         const screen = allAreas().find(({ tabs }) => tabs?.[name])?.tabs?.[name];

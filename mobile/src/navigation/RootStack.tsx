@@ -1,7 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { CrashGuard } from '@/components/CrashGuard';
+import { createStackNavigator } from '@/platform/navigators';
 import { useHolds } from '@/stores/holds';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
@@ -11,7 +11,7 @@ import { allRoutes } from './areas';
 import { ProfileTabs } from './ProfileTabs';
 import type { RootParams } from './types';
 
-const Stack = createNativeStackNavigator<RootParams>();
+const Stack = createStackNavigator<RootParams>();
 
 // Forms rise like sheets but stay cards: iOS would draw a true modal over our confirmations and toasts.
 const rising = { animation: 'slide_from_bottom', gestureEnabled: false } as const;

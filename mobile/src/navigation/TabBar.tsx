@@ -1,11 +1,13 @@
 import { t } from '@care-binder/core/i18n';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, column, radius, space } from '@/constants/theme';
+import { Pressable, View } from '@/platform/primitives';
 
 import type { TabName } from './types';
 
@@ -18,9 +20,10 @@ export const TAB_ICONS: Record<TabName, IconName> = {
 };
 
 /** Our own, since the stock bar has a fixed height and cuts its labels in large text. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as TabName;

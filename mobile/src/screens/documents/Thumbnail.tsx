@@ -1,10 +1,11 @@
 import type { DocumentType } from '@care-binder/core/files';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { colors, radius } from '@/constants/theme';
 import { usePicture } from '@/files/hooks';
+import { View } from '@/platform/primitives';
 
 export function Thumbnail({ id, mimeType }: { id: string; mimeType: DocumentType }): ReactElement {
   const uri = usePicture(id, mimeType, 'thumbnail');

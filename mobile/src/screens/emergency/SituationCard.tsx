@@ -3,7 +3,7 @@ import { kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import type { Change } from '@care-binder/core/records';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Card';
@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { colors, space, TAP_SIZE } from '@/constants/theme';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { save } from '@/hooks/writes';
+import { Pressable } from '@/platform/primitives';
 
 import { NumberedStep } from './NumberedStep';
 

@@ -3,7 +3,7 @@ import { CARD_FIELDS, CARD_SIDES, type CardSide } from '@care-binder/core/insura
 import type { BinderRecord } from '@care-binder/core/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Inline } from '@/components/Stack';
@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useFileStanding } from '@/files/hooks';
 import { useRecord } from '@/hooks/useBinder';
+import { Pressable } from '@/platform/primitives';
 
 import { FileBadges } from '../documents/FileBadges';
 import { CardPicture } from './CardPicture';

@@ -1,12 +1,13 @@
 import type { DocumentType } from '@care-binder/core/files';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { colors, radius } from '@/constants/theme';
 import { useHeldFile } from '@/files/hooks';
 import { uriOf } from '@/platform/deviceFile';
 import { FileViewer } from '@/platform/FileViewer';
+import { View } from '@/platform/primitives';
 
 import { viewerPropsOf } from '../documents/viewing/viewerProps';
 

@@ -1,12 +1,13 @@
 import { t } from '@care-binder/core/i18n';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
+import { Pressable } from '@/platform/primitives';
 import { toast } from '@/stores/toast';
 
 export function CopyableValue({ label, value }: { label: string; value: string }): ReactElement {

@@ -1,6 +1,6 @@
 import { t } from '@care-binder/core/i18n';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { column, space } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 
 import type { TrendChartProps } from './TrendChart';
 import { useChartCode } from './useChartCode';

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@care-binder/core/dates';
 import { formatDate } from '@care-binder/core/format';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 // One by one, since the package's index brings every kind of chart with it.
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
@@ -11,6 +11,7 @@ import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 
 import type { Series } from './series';
 

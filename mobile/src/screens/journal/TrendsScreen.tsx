@@ -4,7 +4,6 @@ import { t } from '@care-binder/core/i18n';
 import { JOURNAL_CATEGORIES } from '@care-binder/core/records';
 import { recentJournalQuery, trendOf, type TrendDay } from '@care-binder/core/summaries';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card, SectionLabel } from '@/components/Card';
 import { Fact } from '@/components/Fact';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { useRecords } from '@/hooks/useBinder';
 import type { ScreenProps } from '@/navigation/types';
+import { View } from '@/platform/primitives';
 import { useToday } from '@/stores/clock';
 
 import { ProfileHeader } from '../records/ProfileHeader';

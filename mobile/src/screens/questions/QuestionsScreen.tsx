@@ -2,7 +2,7 @@ import { joinParts, kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { formatVisitStart, type Agenda, type Question } from '@care-binder/core/visits';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, SectionLabel } from '@/components/Card';
 import { Chip, ChipBar } from '@/components/Chip';
@@ -17,6 +17,7 @@ import { space } from '@/constants/theme';
 import { usePagedRecords } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ProfileProps } from '@/navigation/area';
+import { View } from '@/platform/primitives';
 import { useNow } from '@/stores/clock';
 import { useSyncStatus } from '@/stores/syncStatus';
 

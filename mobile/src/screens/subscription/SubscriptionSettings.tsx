@@ -2,7 +2,7 @@ import { calendarDateOf } from '@care-binder/core/dates';
 import { formatLongDate } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Card';
@@ -10,6 +10,7 @@ import { Checkbox } from '@/components/Checkbox';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/theme';
 import { useTask } from '@/hooks/useTask';
+import { View } from '@/platform/primitives';
 import { cancelSubscription, purchaseSubscription, useSubscription } from '@/stores/subscription';
 
 import { useBillingMode } from './useBillingMode';

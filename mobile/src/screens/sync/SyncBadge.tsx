@@ -1,11 +1,12 @@
 import { t } from '@care-binder/core/i18n';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Badge } from '@/components/Badge';
 import { space, TAP_SIZE } from '@/constants/theme';
+import { Pressable, View } from '@/platform/primitives';
 import { useSession } from '@/stores/session';
 import { useSyncStatus, type SyncState } from '@/stores/syncStatus';
 

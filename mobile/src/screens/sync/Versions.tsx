@@ -2,7 +2,7 @@ import { compareVersions, type ConflictSides, type MarkedText } from '@care-bind
 import { formatMoment } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, SectionLabel } from '@/components/Card';
 import { Fact } from '@/components/Fact';
@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
+import { View } from '@/platform/primitives';
 import { useSettings } from '@/stores/settings';
 
 function Pair({ children: [left, right] }: { children: [ReactNode, ReactNode] }): ReactElement {

@@ -9,13 +9,14 @@ import {
   type Visit,
 } from '@care-binder/core/visits';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { radius, space, tones } from '@/constants/theme';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
+import { View } from '@/platform/primitives';
 import { useNow } from '@/stores/clock';
 
 interface VisitRowProps {

@@ -37,14 +37,15 @@ export function touch({ touched }: Transaction, records: Iterable<{ kind: string
   if (touched !== 'all') for (const { kind } of records) touched.add(kind);
 }
 
-/** One connection behind one queue, so that no query lands inside another caller's transaction. */
+/** One connection. Reads overlap, and a write has it alone, so that no query lands inside another caller's transaction. */
 export class Database {
   private readonly connect: () => Promise<SqlConnection>;
   private readonly upgrade: (transaction: Transaction) => Promise<void>;
   private readonly isCurrent: (meta: Meta) => boolean;
   private readonly listeners = new Set<ChangeListener>();
-  private queue: Promise<unknown> = Promise.resolve();
-  private opened?: Reading;
+  private writesDone: Promise<void> = Promise.resolve();
+  private allDone: Promise<void> = Promise.resolve();
+  private opened?: Promise<Reading>;
 
   constructor(
     connect: () => Promise<SqlConnection>,
@@ -58,20 +59,20 @@ export class Database {
   }
 
   read<Result>(task: (reading: Reading) => Result | Promise<Result>): Promise<Result> {
-    const result = this.queue.then(async () => task((this.opened ??= await this.open())));
-    this.queue = result.catch(() => undefined);
-    return result;
+    return this.after(this.writesDone, task);
   }
 
   async write<Result>(source: ChangeSource, task: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    const { result, transaction } = await this.read(async (reading) => {
+    const writing = this.after(this.allDone, async (reading) => {
       const committed = await commit(reading, task);
-      this.opened = { sql: reading.sql, meta: committed.transaction.meta };
+      this.opened = Promise.resolve({ sql: reading.sql, meta: committed.transaction.meta });
       committed.transaction.onCommit?.();
       // The log still holds the pages as they were.
       if (source === 'wipe') await reading.sql.exec('PRAGMA wal_checkpoint(TRUNCATE)');
       return committed;
     });
+    this.writesDone = this.allDone;
+    const { result, transaction } = await writing;
     const { touched } = transaction;
     const kinds = touched === 'all' ? touched : new Set([...touched].filter(isKnownKind));
     if (kinds === 'all' || kinds.size > 0) for (const listener of this.listeners) listener(kinds, source);
@@ -81,6 +82,19 @@ export class Database {
   onChange(listener: ChangeListener): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
+  }
+
+  private after<Result>(turn: Promise<void>, task: (reading: Reading) => Result | Promise<Result>): Promise<Result> {
+    const result = turn.then(() => this.connection()).then(task);
+    this.allDone = Promise.allSettled([this.allDone, result]).then(() => undefined);
+    return result;
+  }
+
+  private connection(): Promise<Reading> {
+    return (this.opened ??= this.open().catch((error: unknown) => {
+      this.opened = undefined;
+      throw error;
+    }));
   }
 
   private async open(): Promise<Reading> {

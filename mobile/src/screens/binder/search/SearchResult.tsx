@@ -5,11 +5,12 @@ import { dosingOf, timingOf } from '@care-binder/core/medications';
 import { searchableValues, titleOf, type AnyRecord } from '@care-binder/core/records';
 import { excerptOf, type Excerpt } from '@care-binder/core/text';
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
+import { Text as PlainText } from '@/platform/primitives';
 import { useTypeface } from '@/platform/typeface';
 import { useToday } from '@/stores/clock';
 
@@ -77,9 +78,9 @@ function Marked({ before, match, after }: Excerpt): ReactElement {
   return (
     <>
       {before}
-      <NativeText testID="match" style={[styles.match, useTypeface('800')]}>
+      <PlainText testID="match" style={[styles.match, useTypeface('800')]}>
         {match}
-      </NativeText>
+      </PlainText>
       {after}
     </>
   );

@@ -1,6 +1,6 @@
 import { t } from '@care-binder/core/i18n';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Inline, Stack } from '@/components/Stack';
@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { colors, radius } from '@/constants/theme';
 import type { ScannedPage } from '@/files/scan';
 import { uriOf } from '@/platform/deviceFile';
+import { View } from '@/platform/primitives';
 
 const PREVIEW_SIZE = 128;
 

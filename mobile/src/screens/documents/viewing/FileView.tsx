@@ -1,7 +1,7 @@
 import { t } from '@care-binder/core/i18n';
 import type { BinderRecord } from '@care-binder/core/records';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { column, space } from '@/constants/theme';
 import { useFileStanding, useHeldFile } from '@/files/hooks';
 import { FileViewer } from '@/platform/FileViewer';
+import { View } from '@/platform/primitives';
 import type { ViewerProblem } from '@/platform/viewer/types';
 
 import { NotHere } from './NotHere';

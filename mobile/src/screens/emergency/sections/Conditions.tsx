@@ -1,11 +1,12 @@
 import { t } from '@care-binder/core/i18n';
 import { conditionRemarks } from '@care-binder/core/summaries';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, space, TAP_SIZE } from '@/constants/theme';
+import { Pressable } from '@/platform/primitives';
 
 import { Line, Panel, Remarks, type SectionProps } from './Panel';
 
