@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, ScrollView, StyleSheet, type FlatListProps } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, column, space } from '@/constants/theme';
@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 /** The tab bar keeps its screens clear of the home bar. */
 export const OverTabBar = createContext(false);
 
-interface FrameProps {
+export interface FrameProps {
   header?: ReactNode;
   /** Stays in view under the header: a search box, filter chips, a banner. */
   pinned?: ReactNode;
@@ -60,43 +60,19 @@ export function Screen({
 }: FrameProps & { children?: ReactNode; scrollRef?: Ref<ScrollView> }): ReactElement {
   return (
     <Frame {...frame}>
-      <ScrollView
-        ref={scrollRef}
-        {...scrolling}
-        contentContainerStyle={[styles.content, frame.plain && styles.roomy, frame.add && styles.clearOfAdd]}
-      >
+      <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={contentStyle(frame)}>
         {children}
       </ScrollView>
     </Frame>
   );
 }
 
-type ListProps<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
-
-/** A column of cards too long to draw at once. */
-export function List<Item>(props: ListProps<Item>): ReactElement {
-  return (
-    <FlatList
-      {...scrolling}
-      initialNumToRender={8}
-      maxToRenderPerBatch={6}
-      windowSize={5}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
-  );
-}
-
-export function ListScreen<Item>({ header, pinned, footer, add, ...list }: FrameProps & ListProps<Item>): ReactElement {
-  return (
-    <Frame {...{ header, pinned, footer, add }}>
-      <List contentContainerStyle={[styles.content, add && styles.clearOfAdd]} {...list} />
-    </Frame>
-  );
+export function contentStyle({ plain, add }: FrameProps): StyleProp<ViewStyle> {
+  return [styles.content, plain && styles.roomy, add && styles.clearOfAdd];
 }
 
 // A keyboard user can only scroll what can take focus.
-const scrolling = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 } as const;
+export const scrolling = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 } as const;
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.page },

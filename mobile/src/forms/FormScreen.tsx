@@ -7,6 +7,7 @@ import { HeaderBar } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { TopFirst } from '@/components/TopFirst';
 import { useLeave } from '@/hooks/useLeave';
 import { toast } from '@/stores/toast';
 
@@ -102,15 +103,17 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   return (
     <FormProvider {...form}>
       <Screen plain header={header} footer={footer}>
-        {children}
-        {onDelete && (
-          <Button
-            meaning="destructive"
-            icon="trash-2"
-            label={t('common.delete')}
-            onPress={() => finish(onDelete, leave)}
-          />
-        )}
+        <TopFirst count={3}>
+          {children}
+          {onDelete && (
+            <Button
+              meaning="destructive"
+              icon="trash-2"
+              label={t('common.delete')}
+              onPress={() => finish(onDelete, leave)}
+            />
+          )}
+        </TopFirst>
       </Screen>
     </FormProvider>
   );

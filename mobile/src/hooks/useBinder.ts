@@ -5,7 +5,9 @@ import { useMemo } from 'react';
 
 import { binder } from '@/db';
 
-const PAGE_SIZE = 40;
+import { queryClient } from './queryClient';
+
+const PAGE_SIZE = 20;
 
 /** Any read of the device's copy. It runs again when one of `kinds` changes; `key` holds everything that `read` depends on. */
 export function useBinderQuery<Answer>(
@@ -33,6 +35,14 @@ export function useRecord<K extends Kind>(kind: K, id: string | undefined): UseQ
   });
 }
 
+/** Lets a record's page start from the copy that was tapped. The page still reads the record afresh. */
+export function handOn(record: BinderRecord): void {
+  const queryKey = ['record', record.kind, record.id];
+  if (queryClient.getQueryState(queryKey)) return;
+  queryClient.setQueryData(queryKey, record);
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
 export function useRecords<K extends Kind>(
   profileId: string | null,
   kind: K,
@@ -49,6 +59,8 @@ export function useSnapshot<K extends Kind>(
 }
 
 export interface PagedRecords<K extends Kind> extends RecordList<K> {
+  /** Changes once the answer to another filter is in. As a list's key, it starts that list from the top. */
+  listKey: string;
   isPending: boolean;
   isError: boolean;
   refetch: () => unknown;
@@ -59,7 +71,10 @@ export interface PagedRecords<K extends Kind> extends RecordList<K> {
 export function usePagedRecords<K extends Kind>(profileId: string, kind: K, query?: RecordQuery<K>): PagedRecords<K> {
   const { data, isPending, isError, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: ['pages', profileId, kind, query],
-    queryFn: ({ pageParam }) => binder.list(profileId, kind, { ...query, limit: PAGE_SIZE, offset: pageParam }),
+    queryFn: async ({ pageParam }) => ({
+      query,
+      ...(await binder.list(profileId, kind, { ...query, limit: PAGE_SIZE, offset: pageParam })),
+    }),
     initialPageParam: 0,
     getNextPageParam: ({ records, unreadable }, _pages, offset) =>
       records.length + unreadable < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
@@ -71,6 +86,7 @@ export function usePagedRecords<K extends Kind>(profileId: string, kind: K, quer
   return {
     records,
     unreadable,
+    listKey: JSON.stringify(data?.pages[0]?.query ?? query),
     isPending,
     isError,
     refetch,

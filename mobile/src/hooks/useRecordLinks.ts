@@ -4,11 +4,13 @@ import { useMemo } from 'react';
 
 import type { RootNavigation, RootParams } from '@/navigation/types';
 
+import { handOn } from './useBinder';
+
 type Located = Pick<BinderRecord, 'profileId' | 'kind' | 'id'>;
 
 interface RecordLinks {
   list: (profileId: string, kind: Kind) => void;
-  open: (record: Located) => void;
+  open: (record: Located | BinderRecord) => void;
   edit: (record: Located) => void;
   add: <K extends Kind>(profileId: string, kind: K, preset?: Partial<RecordData<K>>) => void;
 }
@@ -23,7 +25,11 @@ export function useRecordLinks(): RecordLinks {
     }
     return {
       list: (profileId, kind) => push('Section', { profileId, kind }),
-      open: ({ profileId, kind, id }) => push('Record', { profileId, kind, id }),
+      open(record) {
+        const { profileId, kind, id } = record;
+        if ('data' in record) handOn(record);
+        push('Record', { profileId, kind, id });
+      },
       edit: ({ profileId, kind, id }) => push('RecordForm', { profileId, kind, id }),
       add: (profileId, kind, preset) => push('RecordForm', { profileId, kind, preset } as RootParams['RecordForm']),
     };

@@ -12,7 +12,10 @@ const source = (file: number): string => `url("${Asset.fromModule(file).uri}")`;
 /** The browser swaps each weight in when it arrives, so that no screen waits for it. */
 export async function loadTypeface(): Promise<void> {
   for (const [weight, file] of Object.entries(fontFiles)) {
-    document.fonts.add(new FontFace('Nunito', source(file), { weight, display: 'swap' }));
+    const face = new FontFace('Nunito', source(file), { weight, display: 'swap' });
+    document.fonts.add(face);
+    // Fetched while the database opens, which usually saves laying the first screen out twice.
+    face.load().catch(() => undefined);
   }
   document.fonts.add(await new FontFace('Feather', source(iconFile)).load());
   useHasIcons.setState(true, true);

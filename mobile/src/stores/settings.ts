@@ -1,9 +1,9 @@
 import type { Instant } from '@care-binder/core/dates';
 import { regionalDefaults, type RegionalDefaults } from '@care-binder/core/region';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 
 import { ownServer } from '@/platform/ownServer';
+import { deviceRegions } from '@/platform/regions';
 
 import { saved } from './saved';
 
@@ -17,7 +17,7 @@ export interface Settings extends RegionalDefaults {
 const savedSettings = saved<Settings>('settings');
 
 export const useSettings = create<Settings & { loaded: boolean }>(() => ({
-  ...regionalDefaults(getLocales().map(({ regionCode }) => regionCode)),
+  ...regionalDefaults(deviceRegions()),
   serverUrl: ownServer ?? '',
   loaded: false,
 }));

@@ -13,7 +13,8 @@ export async function catchUp(): Promise<void> {
   await Promise.all([syncNow(), refreshSubscription()]);
 }
 
-function keepInSync(): () => void {
+/** Syncs after an edit, on reconnecting, on coming to the front and every half minute. */
+export function scheduleSync(): () => void {
   const catchUpInView = (): void => {
     if (AppState.currentState !== 'background') void catchUp();
   };
@@ -31,15 +32,5 @@ function keepInSync(): () => void {
     foreground.remove();
     stopWatchingNetwork();
     stopWatchingEdits();
-  };
-}
-
-/** Syncs after an edit, on reconnecting, on coming to the front and every half minute. It begins after the next paint. */
-export function scheduleSync(): () => void {
-  let stop: (() => void) | undefined;
-  const start = setTimeout(() => (stop = keepInSync()));
-  return () => {
-    clearTimeout(start);
-    stop?.();
   };
 }

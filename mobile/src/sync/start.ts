@@ -3,6 +3,9 @@ import { resumeSession, useSession } from '@/stores/session';
 import { onSynced } from './engine';
 import { scheduleSync } from './schedule';
 
+/** Long enough for a slow phone to paint its first screen before the network code loads. */
+const LAUNCH_PAUSE_MS = 750;
+
 /**
  * Keeps syncing for as long as the device holds a binder. That includes an expired session, so that a lost phone
  * still learns that it was erased, and a 401 given in error heals by itself.
@@ -17,11 +20,15 @@ export function startSync(): () => void {
       stop = undefined;
     }
   };
-  const stopFollowing = useSession.subscribe(follow);
+  let stopFollowing: (() => void) | undefined;
+  const pause = setTimeout(() => {
+    stopFollowing = useSession.subscribe(follow);
+    follow();
+  }, LAUNCH_PAUSE_MS);
   const stopResuming = onSynced(resumeSession);
-  follow();
   return () => {
-    stopFollowing();
+    clearTimeout(pause);
+    stopFollowing?.();
     stopResuming();
     stop?.();
   };

@@ -1,12 +1,13 @@
 import { kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import type { EmergencySummary } from '@care-binder/core/summaries';
-import { useDeferredValue, useRef, type ReactElement, type RefObject } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { Inline } from '@/components/Stack';
+import { TopFirst } from '@/components/TopFirst';
 import { space } from '@/constants/theme';
 import { useSyncStatus } from '@/stores/syncStatus';
 
@@ -28,8 +29,6 @@ interface SummaryProps {
 /** In the order that a responder needs it. */
 export function Summary({ summary, scrollRef }: SummaryProps): ReactElement {
   const hasArrived = useSyncStatus(({ emergencyReady }) => emergencyReady);
-  // What shows without scrolling is painted first, and the rest straight after.
-  const isTopPainted = useDeferredValue(true, false);
   const content = useRef<View>(null);
   const medications = useRef<View>(null);
   const steps = useRef<View>(null);
@@ -51,19 +50,17 @@ export function Summary({ summary, scrollRef }: SummaryProps): ReactElement {
         <Notice key={warning} text={warning} />
       ))}
       {summary.profile && <Identity profile={summary.profile} today={summary.today} />}
-      <Allergies summary={summary} />
-      <Conditions summary={summary} name="diagnoses" />
-      {isTopPainted && (
-        <>
-          <Conditions summary={summary} name="equipment" />
-          <CaregiverWords summary={summary} />
-          <Medications ref={medications} summary={summary} />
-          <Steps ref={steps} summary={summary} />
-          <Contacts ref={contacts} summary={summary} />
-          <Insurance summary={summary} />
-          <Freshness />
-        </>
-      )}
+      <TopFirst count={2}>
+        <Allergies summary={summary} />
+        <Conditions summary={summary} name="diagnoses" />
+        <Conditions summary={summary} name="equipment" />
+        <CaregiverWords summary={summary} />
+        <Medications ref={medications} summary={summary} />
+        <Steps ref={steps} summary={summary} />
+        <Contacts ref={contacts} summary={summary} />
+        <Insurance summary={summary} />
+        <Freshness />
+      </TopFirst>
     </View>
   );
 }

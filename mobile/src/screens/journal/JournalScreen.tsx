@@ -4,16 +4,15 @@ import { t } from '@care-binder/core/i18n';
 import { JOURNAL_CATEGORIES, type BinderRecord } from '@care-binder/core/records';
 import type { JournalCategory } from '@care-binder/core/summaries';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
-import type { FlatList } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, ChipBar } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { ListScreen } from '@/components/List';
 import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
-import { ListScreen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { kindIcons } from '@/constants/kindIcons';
 import { usePagedRecords } from '@/hooks/useBinder';
@@ -36,7 +35,6 @@ export function JournalScreen({ profileId }: ProfileProps): ReactElement {
   const navigation = useNavigation();
   const { add, open } = useRecordLinks();
   const today = useToday();
-  const list = useRef<FlatList<Entry>>(null);
   useChartCode(records.length > 0);
 
   const isEmpty = isSynced && !entries.isPending && !entries.isError && records.length + unreadable === 0;
@@ -45,11 +43,6 @@ export function JournalScreen({ profileId }: ProfileProps): ReactElement {
     onPress: () => add(profileId, 'journalEntry', { category }),
   };
 
-  function filterBy(chosen?: JournalCategory): void {
-    setCategory(chosen);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
   function dayHeading(entry: Entry, previous?: Entry): string | undefined {
     const day = calendarDateOf(entry.data.occurredAt);
     return previous && calendarDateOf(previous.data.occurredAt) === day ? undefined : formatDay(day, today);
@@ -57,13 +50,13 @@ export function JournalScreen({ profileId }: ProfileProps): ReactElement {
 
   return (
     <ListScreen
-      ref={list}
+      listKey={entries.listKey}
       header={<ProfileHeader profileId={profileId} title={t('common.tabs.Journal')} />}
       pinned={
         <ChipBar label={t('journal.filter')}>
-          <Chip label={t('common.all')} chosen={!category} onPress={() => filterBy()} />
+          <Chip label={t('common.all')} chosen={!category} onPress={() => setCategory(undefined)} />
           {JOURNAL_CATEGORIES.map((each) => (
-            <Chip key={each} label={choiceLabel(each)} chosen={each === category} onPress={() => filterBy(each)} />
+            <Chip key={each} label={choiceLabel(each)} chosen={each === category} onPress={() => setCategory(each)} />
           ))}
         </ChipBar>
       }

@@ -10,6 +10,7 @@ import { Fact } from '@/components/Fact';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
+import { TopFirst } from '@/components/TopFirst';
 import { useRecords } from '@/hooks/useBinder';
 import type { ScreenProps } from '@/navigation/types';
 import { View } from '@/platform/primitives';
@@ -35,7 +36,7 @@ function Trends({ days, today }: { days: TrendDay[]; today: CalendarDate }): Rea
   const dates = days.map(({ date }) => date);
   const mostSleep = Math.max(12, ...days.map(({ sleepHours = 0 }) => sleepHours));
   return (
-    <>
+    <TopFirst count={1}>
       <ChartCard
         title={t('journal.trends.severity')}
         hint={t('journal.trends.severityHint')}
@@ -62,7 +63,7 @@ function Trends({ days, today }: { days: TrendDay[]; today: CalendarDate }): Rea
           ))}
         </Stack>
       </Card>
-    </>
+    </TopFirst>
   );
 }
 

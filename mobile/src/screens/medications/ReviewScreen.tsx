@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ListScreen } from '@/components/List';
 import { ReadState } from '@/components/ReadState';
-import { ListScreen } from '@/components/Screen';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';

@@ -7,8 +7,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card, SectionLabel } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { ListScreen } from '@/components/List';
 import { ReadState } from '@/components/ReadState';
-import { ListScreen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { binder } from '@/db';
 import { useBinderQuery } from '@/hooks/useBinder';
@@ -72,7 +72,7 @@ export function VisitsScreen({ profileId }: ProfileProps): ReactElement {
       add={history && !hasNoVisits ? addOne : undefined}
       data={items}
       keyExtractor={({ visit }) => visit.id}
-      initialNumToRender={6}
+      listKey={JSON.stringify(history?.filter ?? filter)}
       onEndReached={() => history?.hasOlder && !query.isPlaceholderData && setWanted({ filter, limit: limit * 2 })}
       ListHeaderComponent={
         isWhole && !query.isError ? null : <ReadState query={query} unreadable={history?.unreadable} />

@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 import type { CalendarDate, Instant } from './calendar';
 
@@ -11,15 +10,17 @@ export function deviceTimeZone(): string {
 }
 
 export function isKnownZone(timeZone: string | null | undefined): timeZone is string {
-  return !!timeZone && !Number.isNaN(new TZDate(0, timeZone).getTime());
+  return !!timeZone && !Number.isNaN(tzOffset(timeZone, new Date(0)));
 }
 
 /** What the calendar and the clock on the wall say at a moment: in a zone, or where the device is. */
 export function wallTimeOf(moment: Instant, timeZone?: string): { date: CalendarDate; time: ClockTime } {
-  const there = timeZone ? new TZDate(moment, timeZone) : new Date(moment);
+  const at = new Date(moment);
+  const there = timeZone ? tzOffset(timeZone, at) : NaN;
   // A zone that this device does not know must not take a screen down.
-  const known = Number.isNaN(there.getTime()) ? new Date(moment) : there;
-  return { date: lightFormat(known, 'yyyy-MM-dd'), time: lightFormat(known, 'HH:mm') };
+  const minutesAhead = Number.isNaN(there) ? -at.getTimezoneOffset() : there;
+  const wall = new Date(at.getTime() + minutesAhead * 60_000).toISOString();
+  return { date: wall.slice(0, 10), time: wall.slice(11, 16) };
 }
 
 export function instantAt(date: CalendarDate, time: ClockTime, timeZone?: string): Instant {

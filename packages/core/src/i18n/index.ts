@@ -59,4 +59,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.t;
+const fixed = new Map<string, string>();
+
+/** Words that take no values are looked up once, since a screen asks for hundreds. */
+export const t = ((key: 'common.appName', values?: never): string => {
+  if (values) return i18n.t(key, values);
+  if (!fixed.has(key)) fixed.set(key, i18n.t(key));
+  return fixed.get(key)!;
+}) as typeof i18n.t;

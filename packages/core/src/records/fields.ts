@@ -34,12 +34,18 @@ function string(limit: number): z.ZodMiniString<string> {
   return z.string(neededOr('invalid')).check(z.maxLength(limit, problem('tooLong', { limit })));
 }
 
-export function text(type: 'line' | 'paragraph', limit: number = LIMITS.textCharacters): TextField {
-  return { type, schema: string(limit).check(z.regex(/\S/, problem('required'))) };
+const filled = z.regex(/\S/, problem('required'));
+// Shared by most fields, since building a schema for each would slow the launch.
+const anyText = string(LIMITS.textCharacters);
+const neededText = anyText.check(filled);
+const spareText = z.optional(anyText);
+
+export function text(type: 'line' | 'paragraph', limit?: number): TextField {
+  return { type, schema: limit === undefined ? neededText : string(limit).check(filled) };
 }
 
 export function optionalText(type: 'line' | 'paragraph'): Field<z.ZodMiniOptional<z.ZodMiniString<string>>> {
-  return optional({ type, schema: string(LIMITS.textCharacters) });
+  return { type, optional: true, schema: spareText };
 }
 
 export function optional<Schema extends z.ZodMiniType>(field: Field<Schema>): Field<z.ZodMiniOptional<Schema>> {

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
+import { TopFirst } from '@/components/TopFirst';
 import type { ProfileProps } from '@/navigation/area';
 import { allAreas } from '@/navigation/areas';
 
@@ -48,7 +49,7 @@ export function BinderTab({ profileId }: ProfileProps): ReactElement {
       )}
       {cards.map((card, index) => createElement(card(), { key: index, profileId }))}
       {overview && (
-        <>
+        <TopFirst count={0}>
           <Group label={t('binder.home.sections')}>
             {SECTION_KINDS.map((kind) => (
               <SectionRow key={kind} profileId={profileId} kind={kind} overview={overview} />
@@ -60,7 +61,7 @@ export function BinderTab({ profileId }: ProfileProps): ReactElement {
             label={t('binder.home.export')}
             onPress={() => navigation.navigate('Export', { profileId })}
           />
-        </>
+        </TopFirst>
       )}
     </Screen>
   );

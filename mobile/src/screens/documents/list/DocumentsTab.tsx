@@ -3,16 +3,15 @@ import { choiceLabel, kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import type { BinderRecord } from '@care-binder/core/records';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { FlatList } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchInput } from '@/components/Input';
+import { ListScreen } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { ReadState } from '@/components/ReadState';
-import { ListScreen } from '@/components/Screen';
 import type { ProfileProps } from '@/navigation/area';
 import { useDroppedFiles } from '@/platform/droppedFiles';
 import { useSyncStatus } from '@/stores/syncStatus';
@@ -35,7 +34,6 @@ function renderDocument({ item }: { item: Document }): ReactElement {
 
 export function DocumentsTab({ profileId }: ProfileProps): ReactElement {
   const navigation = useNavigation();
-  const list = useRef<FlatList<Document>>(null);
   const [category, setCategory] = useState<DocumentCategory>();
   const [search, setSearch] = useState('');
   const documents = useDocuments(profileId, category, search);
@@ -52,8 +50,6 @@ export function DocumentsTab({ profileId }: ProfileProps): ReactElement {
     handOver(files);
     add.onPress();
   });
-
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [category, search]);
 
   const nothingYet = (
     <EmptyState icon="file-text" title={t('documents.list.empty')} hint={t('documents.list.emptyHint')}>
@@ -77,7 +73,7 @@ export function DocumentsTab({ profileId }: ProfileProps): ReactElement {
 
   return (
     <ListScreen
-      ref={list}
+      listKey={documents.listKey}
       header={<ProfileHeader profileId={profileId} title={kindLabel('document', 'many')} />}
       pinned={
         <>

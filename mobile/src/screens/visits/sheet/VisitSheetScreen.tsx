@@ -14,6 +14,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { TopFirst } from '@/components/TopFirst';
 import { binder } from '@/db';
 import { useBinderQuery } from '@/hooks/useBinder';
 import { usePdf } from '@/hooks/usePdf';
@@ -78,13 +79,15 @@ export function VisitSheetScreen({ route }: ScreenProps<'VisitSheet'>): ReactEle
           <Fact key={fact.label} {...fact} />
         ))}
       </Card>
-      <WhatChanged changes={changes} />
-      <Group label={kindLabel('question', 'many')}>
-        {questions.length > 0 ? questions.map(questionRow) : <Row title={t('visits.sheet.noQuestions')} />}
-      </Group>
-      <ShortList label={t('visits.sheet.otherQuestions')} items={otherQuestions} row={questionRow} />
-      <Allergies summary={summary} />
-      <Medications summary={summary} />
+      <TopFirst count={1}>
+        <WhatChanged changes={changes} />
+        <Group label={kindLabel('question', 'many')}>
+          {questions.length > 0 ? questions.map(questionRow) : <Row title={t('visits.sheet.noQuestions')} />}
+        </Group>
+        <ShortList label={t('visits.sheet.otherQuestions')} items={otherQuestions} row={questionRow} />
+        <Allergies summary={summary} />
+        <Medications summary={summary} />
+      </TopFirst>
     </Screen>
   );
 }
