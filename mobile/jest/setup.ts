@@ -15,3 +15,6 @@ for (const file of readdirSync(fakes, { recursive: true, encoding: 'utf8' })) {
   const name = file.replace(/\.tsx?$/, '');
   if (name !== file) jest.doMock(name, () => jest.requireActual(join(fakes, file)));
 }
+
+// A screen is drawn whole at once, so that no assertion races its lower half. The browser tests use the real one.
+jest.mock('@/components/TopFirst', () => ({ TopFirst: ({ children }: { children: unknown }) => children }));

@@ -62,7 +62,7 @@ void i18n.init({
 const fixed = new Map<string, string>();
 
 /** Words that take no values are looked up once, since a screen asks for hundreds. */
-export const t = ((key: 'common.appName', values?: never): string => {
+export const t = ((key: 'common.appName', values?: { count: number }): string => {
   if (values) return i18n.t(key, values);
   if (!fixed.has(key)) fixed.set(key, i18n.t(key));
   return fixed.get(key)!;
