@@ -31,7 +31,7 @@ describe.runIf(POSTGRES_URL && BUCKET_URL)('with the files in a bucket', () => {
   });
 
   test('a backup moves a family from the built-in database to PostgreSQL and S3, and back', async () => {
-    let from = await newServer().start();
+    let from = await newServer().startQuickly();
     const account = await new Account(from).signUp();
     const { profileIds } = await account.addFamily();
     const scan = await addDocument(account, profileIds[0]);

@@ -55,11 +55,11 @@ export const test = base.extend<Fixtures, { sharedServer: Server }>({
     await Promise.all(servers.map((server) => server.dispose()));
   },
 
-  startServer: ({ newServer }, use) => use((settings) => newServer(settings).start()),
+  startServer: ({ newServer }, use) => use((settings) => newServer(settings).startQuickly()),
 
   server: [
     async ({ sharedServer, serverSettings, startServer }, use) => {
-      await use(await (serverSettings ? startServer(serverSettings) : sharedServer.start()));
+      await use(await (serverSettings ? startServer(serverSettings) : sharedServer.startQuickly()));
     },
     { timeout: 120_000 },
   ],

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
+import { copyEmptyPglite } from './emptyPglite';
 import { requireCleanLog } from './leaks';
 
 export const builtCommand = resolve(import.meta.dirname, '../../backend/dist/cli.js');
@@ -59,6 +60,12 @@ export class Server {
     this.settings.PORT = port;
     this.url = `http://127.0.0.1:${port}`;
     return this;
+  }
+
+  /** As `start`, for a test that is not about the first start. */
+  async startQuickly(): Promise<this> {
+    if (!this.settings.DATABASE_URL) await copyEmptyPglite(this.dataDir);
+    return this.start();
   }
 
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {

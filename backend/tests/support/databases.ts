@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 
+import { copyEmptyPglite } from '../../../e2e/support/emptyPglite';
 import { TABLES, type Database } from '../../src/db/database';
 import { migrate } from '../../src/db/migrate';
 import { databaseOn, START_PARAMS } from '../../src/db/pglite';
@@ -30,8 +31,9 @@ export async function createPostgresDatabase() {
   };
 }
 
-export async function openInMemory(): Promise<Database> {
-  const db = databaseOn(await PGlite.create({ startParams: START_PARAMS }));
+/** Without fsync. */
+export async function openQuickPglite(dataDir: string): Promise<Database> {
+  const db = databaseOn(await PGlite.create(await copyEmptyPglite(dataDir), { startParams: START_PARAMS }));
   await migrate(db);
   return db;
 }

@@ -11,7 +11,7 @@ import { createServices, type Services } from '../../src/services';
 import { createPasswords } from '../../src/services/passwords';
 import { openFolderStore } from '../../src/services/storage/folder';
 import { newBucket } from './buckets';
-import { createPostgresDatabase, openInMemory, POSTGRES_URL, TOKEN_SECRET } from './databases';
+import { createPostgresDatabase, openQuickPglite, POSTGRES_URL, TOKEN_SECRET } from './databases';
 
 export interface InstanceOptions extends Partial<Services> {
   /** As in the environment. */
@@ -40,7 +40,7 @@ export async function openInstances({ settings: chosen, ...given }: InstanceOpti
   async function open(name: string) {
     const config = parseConfig({ DATA_DIR: join(folder, name), ...settings });
     const log = createLog(config.LOG_LEVEL, { write: (line) => void logLines.push(line) });
-    const db = given.db ?? (postgres ? await openDatabase(config, log) : await openInMemory());
+    const db = given.db ?? (postgres ? await openDatabase(config, log) : await openQuickPglite(config.DATA_DIR));
     const services = await createServices({ config, log, db, passwords: createPasswords(4), ...storage, ...given });
     const app = await buildApp(services);
     await app.ready();

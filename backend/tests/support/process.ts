@@ -45,7 +45,7 @@ export async function newPostgres(parentFolder?: string) {
 
 /** Starts the server, and makes an account that holds `sam`. */
 export async function accountOn(server: Server) {
-  const account = await new Account(await server.start()).signUp();
+  const account = await new Account(await server.startQuickly()).signUp();
   await account.push([sam]);
   return account;
 }
