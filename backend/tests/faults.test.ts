@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { describe, expect, test } from 'vitest';
 
-import { serverHas, type AddedDocument } from '../../e2e/support/documents';
+import { serverHas } from '../../e2e/support/documents';
 import { POSTGRES_URL, queryOnce } from './support/databases';
 import {
   accountOn,
@@ -23,7 +23,7 @@ const KILLS = Number(process.env.KILLS ?? 3);
 
 /** Four writers, each sending batches of three records and a file, who remember what was acknowledged. */
 function writersFor(account) {
-  const [records, files] = [[] as string[], [] as AddedDocument[]];
+  const [records, files] = [[] as string[], [] as { id: string; bytes: Buffer }[]];
   async function keepWriting() {
     for (;;) {
       const bytes = pdf(200_000);
