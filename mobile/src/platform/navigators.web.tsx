@@ -46,5 +46,6 @@ export const createStackNavigator = createNavigatorFactory(StackNavigator);
 export const createTabNavigator = createNavigatorFactory(TabNavigator);
 
 const styles = StyleSheet.create({
-  layers: { flex: 1 },
+  // Their own stacking context, so that a toast lies over them all.
+  layers: { flex: 1, zIndex: 0 },
 });
