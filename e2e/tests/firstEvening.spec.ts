@@ -53,12 +53,8 @@ test('the usual family’s binder goes in through the forms alone, offline, and 
     Insurance: 'insurance',
   } as const;
   for (const [step, kind] of Object.entries(setupSteps)) {
-    const records = dataOf(kind).map((data) => entriesOf(kind, data));
-    // The insurance form takes one plan at a time.
-    for (const batch of kind === 'insurance' ? records.map((plan) => [plan]) : [records]) {
-      await binder.openRows(step);
-      await binder.form.saveAll(batch);
-    }
+    await binder.openRows(step);
+    await enter(kind);
   }
   await binder.tap('Go to the binder');
   const sections = {

@@ -28,18 +28,19 @@ function cardDocuments(profileId: string, plan: RecordData<'insurance'>): Change
 }
 
 export function InsuranceForm(props: KindFormProps<'insurance'>): ReactElement {
-  const { profileId, preset } = props;
-  const { data: plans, isPending } = useRecords(profileId, 'insurance');
+  const { profileId, record, preset } = props;
+  const { data, isPending } = useRecords(profileId, 'insurance');
+  const plans = data?.records ?? [];
   const today = useToday();
   if (isPending) return <Screen />;
   return (
     <RecordForm
       {...props}
-      preset={{ rank: nextRank(plans?.records ?? [], today), ...preset }}
-      carryOver={false}
+      preset={{ rank: nextRank(plans, today), ...preset }}
+      carryOver={(saved) => ({ rank: nextRank([...plans, { data: saved }], today) })}
       alongside={(plan) => cardDocuments(profileId, plan)}
     >
-      <Field name="carrier" remember autoCapitalize="words" />
+      <Field name="carrier" remember autoCapitalize="words" autoFocus={!record} />
       <Field name="memberId" autoCapitalize="characters" />
       <Field name="groupId" autoCapitalize="characters" />
       <Field name="rank" />

@@ -15,10 +15,10 @@ import { photoChanges, ProfilePhotoField } from '../documents/ProfilePhotoField'
 const Field = fieldsOf('profile');
 const BLOOD_TYPES = ['O+', 'A+', 'B+', 'AB+', 'O-', 'A-', 'B-', 'AB-'];
 
-function Basics(): ReactElement {
+function Basics({ isNew }: { isNew?: boolean }): ReactElement {
   return (
     <>
-      <Field name="name" autoCapitalize="words" />
+      <Field name="name" autoCapitalize="words" autoFocus={isNew} />
       <Field name="dateOfBirth" />
       <Field name="weightKg" />
     </>
@@ -43,7 +43,7 @@ export function NewProfileScreen({ navigation }: ScreenProps<'NewProfile'>): Rea
         })
       }
     >
-      <Basics />
+      <Basics isNew />
     </RecordForm>
   );
 }

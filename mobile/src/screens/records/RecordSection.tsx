@@ -57,10 +57,12 @@ export function RecordSection<K extends Kind>({
       data={items}
       keyExtractor={({ record }) => record.id}
       ListHeaderComponent={
-        <Stack>
-          <ReadState query={query} unreadable={query.data?.unreadable} />
-          {records.length > 0 && intro}
-        </Stack>
+        isWhole && !query.isError && !intro ? null : (
+          <Stack>
+            <ReadState query={query} unreadable={query.data?.unreadable} />
+            {records.length > 0 && intro}
+          </Stack>
+        )
       }
       ListEmptyComponent={
         isEmpty ? (

@@ -15,13 +15,14 @@ export interface SetupStep {
   isDone: boolean;
 }
 
-function stepsOf({ profile, counts, emergencyContacts }: Overview): SetupStep[] {
+function stepsOf({ profile, counts, currentMedications, emergencyContacts }: Overview): SetupStep[] {
   const confirmedNone: Partial<Record<SetupStep['kind'], boolean>> = {
     allergy: profile?.data.noKnownAllergies,
     medication: profile?.data.noMedications,
   };
+  const added = { ...counts, medication: currentMedications, contact: emergencyContacts };
   return STEP_KINDS.map((kind) => {
-    const count = kind === 'contact' ? emergencyContacts : counts[kind];
+    const count = added[kind];
     return { kind, count, isDone: count > 0 || !!confirmedNone[kind] };
   });
 }
