@@ -6,6 +6,7 @@ import { radius, space, tones, type Tone } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   title?: string;
@@ -20,6 +21,7 @@ interface NoticeProps {
 
 export function Notice({ title, text, tone = 'attention', icon, announce, children }: NoticeProps): ReactElement {
   const { ink, ground } = tones[tone];
+  useAnnouncement(announce ? [title, text].filter(Boolean).join('. ') : undefined);
   return (
     <Inline
       gap="md"

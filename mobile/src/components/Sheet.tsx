@@ -19,7 +19,14 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           style={[styles.outside, { minHeight: top + space.xxl }]}

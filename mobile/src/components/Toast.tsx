@@ -8,6 +8,7 @@ import { dismissToast, useToast } from '@/stores/toast';
 
 import { Button } from './Button';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const READING_MS = { base: 2500, perCharacter: 50, withAction: 10_000 };
 const CLEAR_OF_TABS_AND_ADD_BUTTON = 148;
@@ -15,6 +16,7 @@ const CLEAR_OF_TABS_AND_ADD_BUTTON = 148;
 export function Toast(): ReactElement {
   const current = useToast((state) => state.current);
   const { bottom } = useSafeAreaInsets();
+  useAnnouncement(current?.text);
 
   useEffect(() => {
     if (!current) return;
@@ -31,7 +33,7 @@ export function Toast(): ReactElement {
   }
 
   return (
-    <View role="status" style={[styles.lane, { bottom: bottom + CLEAR_OF_TABS_AND_ADD_BUTTON }]}>
+    <View role="status" aria-live="polite" style={[styles.lane, { bottom: bottom + CLEAR_OF_TABS_AND_ADD_BUTTON }]}>
       {current && (
         <View style={styles.toast}>
           <Text color="onAction" weight="600" style={styles.words}>

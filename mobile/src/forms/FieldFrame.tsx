@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Icon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 /** What every field takes. Fields find their value by name in the form around them. */
 export interface FieldProps {
@@ -21,6 +22,7 @@ interface FieldFrameProps extends Omit<FieldProps, 'name'> {
 }
 
 export function FieldFrame({ label, hint, optional, error, echo, children }: FieldFrameProps): ReactElement {
+  useAnnouncement(error && `${label}. ${error}`);
   return (
     <Stack gap="xs">
       <Text variant="label">
