@@ -1,5 +1,4 @@
 export { api } from './api';
 export { onSynced, syncNow } from './engine';
-export { registerFileKeeper, type FileKeeper } from './fileKeeper';
+export { registerFileKeeper } from './fileKeeper';
 export { startSync } from './start';
-export { readToken } from './token';

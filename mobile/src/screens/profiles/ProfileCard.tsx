@@ -1,4 +1,4 @@
-import { formatAge, formatLongDate, joinParts } from '@care-binder/core/format';
+import { joinParts } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { allergyStanding } from '@care-binder/core/profiles';
 import type { BinderRecord } from '@care-binder/core/records';
@@ -9,34 +9,26 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Row';
 import { Inline } from '@/components/Stack';
 import { space } from '@/constants/theme';
 import { useRecords } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
-import { useToday } from '@/stores/clock';
 import { useSyncStatus } from '@/stores/syncStatus';
 
-import { ProfileAvatar } from './ProfileAvatar';
+import { ProfileRow } from './ProfileRow';
 
 export function ProfileCard({ profile }: { profile: BinderRecord<'profile'> }): ReactElement {
   const {
     id: profileId,
-    data: { name, dateOfBirth },
+    data: { name },
   } = profile;
   const navigation = useNavigation();
   const { edit } = useRecordLinks();
-  const today = useToday();
   return (
     <Card flush>
-      <Row
-        title={name}
-        subtitle={joinParts(formatAge(dateOfBirth, today), formatLongDate(dateOfBirth))}
-        leading={<ProfileAvatar profile={profile} size={56} />}
-        onPress={() => navigation.navigate('Profile', { profileId })}
-      >
+      <ProfileRow profile={profile} onPress={() => navigation.navigate('Profile', { profileId })}>
         <AllergyCount profile={profile} />
-      </Row>
+      </ProfileRow>
       <Inline wrap style={styles.actions}>
         <Button
           compact

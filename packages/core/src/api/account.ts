@@ -27,16 +27,16 @@ export const email = z
     z.regex(ADDRESS, notAnEmail),
   );
 
-export const currentPassword = z.string(noPassword).check(z.minLength(1, noPassword), notTooLong);
+const currentPassword = z.string(noPassword).check(z.minLength(1, noPassword), notTooLong);
 
-export const newPassword = z
+const newPassword = z
   .string(noPassword)
   .check(
     z.minLength(PASSWORD_LENGTH.min, { error: () => t('api.problems.passwordShort', { limit: PASSWORD_LENGTH.min }) }),
     notTooLong,
   );
 
-export const resetCode = z.string(notACode).check(
+const resetCode = z.string(notACode).check(
   z.overwrite((typed: string) => typed.replace(/[\s-]/g, '')),
   z.regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), notACode),
 );
@@ -67,6 +67,5 @@ export type ResetRequest = z.input<typeof resetRequest>;
 export type ConfirmResetRequest = z.input<typeof confirmResetRequest>;
 export type ChangePasswordRequest = z.input<typeof changePasswordRequest>;
 export type DeleteAccountRequest = z.input<typeof deleteAccountRequest>;
-export type User = z.output<typeof user>;
 export type SessionReply = z.output<typeof sessionReply>;
 export type DoneReply = z.output<typeof doneReply>;

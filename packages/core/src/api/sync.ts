@@ -97,5 +97,3 @@ export const syncReplyOutline: z.ZodMiniType<SyncReply> = z.extend(syncReply, { 
 
 /** What `POST /documents` answers. */
 export const uploadReply = z.object({ id: z.string(), file: storedFile });
-
-export type UploadReply = z.output<typeof uploadReply>;

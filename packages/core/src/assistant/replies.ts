@@ -10,7 +10,7 @@ export function withProvidersLine(reply: string): string {
   return `${withoutProvidersLine(reply)}\n\n${t('assistant.providersLine')}`;
 }
 
-export function withoutProvidersLine(reply: string): string {
+function withoutProvidersLine(reply: string): string {
   const [text, line] = [reply.trim(), t('assistant.providersLine')];
   return text.endsWith(line) ? text.slice(0, -line.length).trimEnd() : text;
 }

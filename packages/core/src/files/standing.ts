@@ -1,7 +1,7 @@
 import type { FileEntry } from '../store';
 
 /** How long an undo or a conflict can bring a deleted document back. */
-export const DELETED_FILE_DAYS = 30;
+const DELETED_FILE_DAYS = 30;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -7,7 +7,6 @@ export { CONTACT_ROLES } from './kinds/contact';
 export { DOCUMENT_CATEGORIES, DOCUMENT_TYPES } from './kinds/document';
 export { INSURANCE_RANKS } from './kinds/insurance';
 export { JOURNAL_CATEGORIES } from './kinds/journalEntry';
-export { MEDICATION_USES } from './kinds/medication';
 export { VISIT_TYPES } from './kinds/visit';
 export * from './limits';
 export * from './record';

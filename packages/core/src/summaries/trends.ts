@@ -3,7 +3,7 @@ import { roundTo } from '../format';
 import type { RecordData } from '../records';
 import type { RecordQuery } from '../store';
 
-export const TREND_DAYS = 14;
+const TREND_DAYS = 14;
 
 type Entry = RecordData<'journalEntry'>;
 export type JournalCategory = Entry['category'];

@@ -1,25 +1,17 @@
 import { calendarDateOf, shiftDate, startOfDate, utcInstant, type CalendarDate, type Instant } from '../dates';
 import { withoutProfilePhoto } from '../files';
-import { choiceLabel, formatDate, joinParts, kindLabel } from '../format';
+import { choiceLabel, formatDate, kindLabel } from '../format';
 import { t } from '../i18n';
-import { dosingOf, type Medication } from '../medications';
-import { JOURNAL_CATEGORIES, titleOf, type BinderRecord, type Kind } from '../records';
+import { JOURNAL_CATEGORIES, type BinderRecord, type Kind } from '../records';
 import type { Binder } from '../store';
-import { medicationEvents, type MedicationEvent } from './medicationChanges';
+import { diagnosisEntries, entryOf, medicationEntry, type ChangeEntry } from './changeEntries';
+import { medicationEvents } from './medicationChanges';
 import { previousVisitOf } from './providers';
 import { isOver, visitDate, type Visit } from './status';
 import { formatVisitEnd, formatVisitPurpose } from './wording';
 
 /** How far back to look for a provider that the binder has no earlier visit with. */
-export const FIRST_VISIT_DAYS = 90;
-
-export interface ChangeEntry {
-  record: Pick<BinderRecord, 'id' | 'kind' | 'profileId'>;
-  /** Absent for a record that was saved in this time but has no date of its own. */
-  date?: CalendarDate;
-  title: string;
-  details: string[];
-}
+const FIRST_VISIT_DAYS = 90;
 
 export interface ChangeGroup {
   label: string;
@@ -38,36 +30,6 @@ export interface Changes {
   /** "Sleep: 12", for each category that has entries. */
   journal: string[];
   unreadable: number;
-}
-
-function entryOf(record: BinderRecord, date: string | undefined, ...details: (string | undefined)[]): ChangeEntry {
-  const { id, kind, profileId } = record;
-  return {
-    record: { id, kind, profileId },
-    date,
-    title: titleOf(record),
-    details: details.filter((one) => !!one) as string[],
-  };
-}
-
-function givenAs({ data }: Medication, withName = false): string {
-  return joinParts(withName && data.name, data.strength, dosingOf(data));
-}
-
-function medicationEntry({ event, date, medication, before }: MedicationEvent): ChangeEntry {
-  const was = before && givenAs(before, before.data.name !== medication.data.name);
-  return entryOf(
-    medication,
-    date,
-    t(`visits.changes.${event}`, { dosing: givenAs(medication) }),
-    was && t('visits.changes.was', { dosing: was }),
-  );
-}
-
-function diagnosisEntries(diagnosis: BinderRecord<'diagnosis'>): ChangeEntry[] {
-  return (['diagnosedOn', 'resolvedOn'] as const).flatMap((field) =>
-    diagnosis.data[field] ? entryOf(diagnosis, diagnosis.data[field], t(`visits.changes.${field}`)) : [],
-  );
 }
 
 /** What changed between the last visit with this provider and now, or this visit's day once it is over. */

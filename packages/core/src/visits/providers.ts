@@ -15,7 +15,7 @@ function nameKey(name: string): string {
 }
 
 /** The link outlives a contact's change of name; the name joins visits typed before the contact was added. */
-export function isSameProvider(one: Provider, other: Provider): boolean {
+function isSameProvider(one: Provider, other: Provider): boolean {
   return (!!one.contactId && one.contactId === other.contactId) || nameKey(one.provider) === nameKey(other.provider);
 }
 

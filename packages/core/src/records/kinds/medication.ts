@@ -2,7 +2,7 @@ import { fold } from '../../text';
 import { defineKind, endNotBeforeStart } from '../defineKind';
 import { choice, date, instant, link, optional, optionalText, text } from '../fields';
 
-export const MEDICATION_USES = ['daily', 'asNeeded', 'rescue'] as const;
+const MEDICATION_USES = ['daily', 'asNeeded', 'rescue'] as const;
 
 export const medication = defineKind(
   {
