@@ -35,7 +35,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.removeContentTypeParser('text/plain');
 
   registerErrors(app);
-  await registerHeaders(app, services.config);
+  registerHeaders(app, services.config);
   registerGate(app, services.config);
   await registerOpenApi(app);
   await app.register(compress, {

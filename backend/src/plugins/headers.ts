@@ -1,13 +1,14 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import type { Config } from '../config';
 
 const SELF = "'self'";
 const ON_DEVICE = [SELF, 'blob:', 'data:'];
 
-export async function registerHeaders(app: FastifyInstance, { PUBLIC_URL }: Config): Promise<void> {
-  await app.register(helmet, {
+export function registerHeaders(app: FastifyInstance, { PUBLIC_URL }: Config): void {
+  // Built once. Fastify's plugin for it parses these settings again on every request.
+  const addSecurityHeaders = helmet({
     // No other host appears here, so the browser itself keeps the app from calling one.
     contentSecurityPolicy: {
       useDefaults: false,
@@ -30,9 +31,9 @@ export async function registerHeaders(app: FastifyInstance, { PUBLIC_URL }: Conf
     },
     strictTransportSecurity: PUBLIC_URL?.startsWith('https:') ? { includeSubDomains: false } : false,
   });
-  // Only the browser app's own files say otherwise.
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    // Only the browser app's own files say otherwise.
     reply.raw.setHeader('cache-control', 'no-store');
-    done();
+    addSecurityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
   });
 }

@@ -6,7 +6,10 @@ import { EXTENSIONS, fileNameOf, type DocumentType } from '@care-binder/core/fil
 import type { Services } from '.';
 import { zipStream } from '../utils/zip';
 
-const PAGE = `SELECT id, body FROM records WHERE user_id = $1 AND ($2::uuid IS NULL OR id > $2) ORDER BY id LIMIT 500`;
+// With `$2 IS NULL OR id > $2` the index would not apply, and each page would read all the pages before it.
+const PAGE = `SELECT id, body FROM records
+  WHERE user_id = $1 AND id >= coalesce($2::uuid, '00000000-0000-0000-0000-000000000000') AND id IS DISTINCT FROM $2
+  ORDER BY id LIMIT 500`;
 
 /** In the order of ids, so that a record edited meanwhile still comes exactly once. */
 async function* liveRecords({ db }: Services, userId: string): AsyncGenerator<SyncRecord[]> {

@@ -58,10 +58,8 @@ export interface Api {
   exportEndpoint(): Promise<Endpoint>;
 }
 
-async function gzipped(text: string): Promise<ArrayBufferLike> {
-  const { gzipSync, strToU8 } = await import('fflate');
-  // A copy, since the result is a view on a larger buffer.
-  return gzipSync(strToU8(text), { level: 1 }).slice().buffer;
+function gzipped(text: string): Promise<ArrayBuffer> {
+  return new Response(new Blob([text]).stream().pipeThrough(new CompressionStream('gzip'))).arrayBuffer();
 }
 
 /** A large sync shrinks to about a sixth, which matters on a phone's uplink. */
