@@ -1,6 +1,5 @@
 import type { Config } from '../config';
 import type { Database } from '../db/database';
-import { createLookUp, type LookUp } from '../db/lookUp';
 import type { Log } from '../log';
 import { createBackground, type Background } from '../utils/background';
 import { createTurns, type Turns } from '../utils/turns';
@@ -14,7 +13,6 @@ import { createTokens, type Tokens } from './tokens';
 export interface Services {
   config: Config;
   db: Database;
-  lookUp: LookUp;
   log: Log;
   now(): Date;
   files: FileStore;
@@ -31,7 +29,6 @@ type Given = Pick<Services, 'config' | 'db' | 'log'> & Partial<Services>;
 export async function createServices(given: Given): Promise<Services> {
   const { config, log } = given;
   return {
-    lookUp: createLookUp(given.db),
     now: () => new Date(),
     files: await openFileStore(config),
     mailer: createMailer(config),

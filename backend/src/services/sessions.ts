@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Services } from '.';
 import type { Sql } from '../db/database';
+import { lookUp } from '../db/lookUp';
 import { Refusal } from '../errors';
 import { DAY, later } from '../utils/time';
 import type { Session } from './tokens';
@@ -29,15 +30,15 @@ export async function missingAccount({ db }: Services, userId: string): Promise<
   return new Refusal(deleted ? 'account_deleted' : 'session_expired');
 }
 
+const findSession = lookUp<{ lastUsedAt: Date; endedAs: 'session_expired' | 'device_erased' | null }>(`
+  SELECT place::int, last_used_at AS "lastUsedAt", ended_as AS "endedAs"
+  FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS asked (id, user_id, place),
+    LATERAL (SELECT * FROM sessions WHERE id = asked.id LIMIT 1) session
+  WHERE session.user_id = asked.user_id`);
+
 export async function requireLiveSession(services: Services, { id, userId }: Session): Promise<void> {
-  const { db, lookUp, now, background } = services;
-  const row = await lookUp<{ lastUsedAt: Date; endedAs: 'session_expired' | 'device_erased' | null }>(
-    `SELECT place::int, last_used_at AS "lastUsedAt", ended_as AS "endedAs"
-     FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS asked (id, user_id, place),
-       LATERAL (SELECT * FROM sessions WHERE id = asked.id LIMIT 1) session
-     WHERE session.user_id = asked.user_id`,
-    [id, userId],
-  );
+  const { db, now, background } = services;
+  const row = await findSession(db, [id, userId]);
   if (!row) throw await missingAccount(services, userId);
   if (row.endedAs) throw new Refusal(row.endedAs);
   if (later(row.lastUsedAt, IDLE_LIMIT) <= now()) throw new Refusal('session_expired');

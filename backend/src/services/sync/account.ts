@@ -1,6 +1,7 @@
 import type { SyncRecord } from '@care-binder/core/api';
 
 import type { Services } from '..';
+import { lookUp } from '../../db/lookUp';
 import { Refusal } from '../../errors';
 import type { Subscription } from '../entitlement';
 import { missingAccount } from '../sessions';
@@ -20,23 +21,21 @@ export interface Account extends Subscription {
   records: Map<string, SyncRecord>;
 }
 
-const READ = `
+// Each `LATERAL ... LIMIT 1` is one probe of a primary key, whatever the planner believes about the tables' sizes.
+const findAccount = lookUp<Omit<Account, 'records'> & { bodies: string | null }>(`
   SELECT place::int, id AS "userId", counter::float8, mark, record_count AS "recordCount", profile_count AS "profileCount",
     subscribed, subscribed_until AS "subscribedUntil",
     seen IN (mark, '') OR (SELECT true FROM marks WHERE user_id = owner AND mark = seen) IS TRUE AS "knowsMark",
     (SELECT string_agg(CASE WHEN bytes <= ${MOST_BYTES_READ} THEN body ELSE 'null' END, ',') FROM (
       SELECT body, sum(octet_length(body)) OVER () AS bytes
-      FROM records WHERE user_id = owner AND id = ANY (string_to_array(ids, ',')::uuid[])
+      FROM unnest(string_to_array(ids, ',')::uuid[]) wanted,
+        LATERAL (SELECT body FROM records WHERE user_id = owner AND id = wanted LIMIT 1) found
     ) named) AS bodies
   FROM unnest($1::uuid[], $2::text[], $3::text[]) WITH ORDINALITY AS asked (owner, ids, seen, place),
-    LATERAL (SELECT * FROM users WHERE id = owner LIMIT 1) account`;
+    LATERAL (SELECT * FROM users WHERE id = owner LIMIT 1) account`);
 
 export async function readAccount(services: Services, userId: string, ids: string[], mark = ''): Promise<Account> {
-  const row = await services.lookUp<Omit<Account, 'records'> & { bodies: string | null }>(READ, [
-    userId,
-    ids.join(),
-    mark,
-  ]);
+  const row = await findAccount(services.db, [userId, ids.join(), mark]);
   if (!row) throw await missingAccount(services, userId);
   const { bodies, ...account } = row;
   if (bodies?.startsWith('null')) throw new Refusal('too_large');
