@@ -46,6 +46,13 @@ export default defineConfig(
     ignores: [...tests, '**/*.web.*'],
     rules: {
       'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes has none. Use expo-crypto.' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+          message: 'A phone shows text only inside a Text.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...missingFromHermes.map((property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' })),
