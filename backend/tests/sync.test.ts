@@ -32,6 +32,7 @@ test('each change is judged alone', async () => {
   const refused = {
     record_invalid: [
       allergy(sam, ' '),
+      record('carePlan', sam.id, { title: 'Plan', body: 'x'.repeat(LIMITS.textCharacters + 1) }),
       { ...allergy(sam), updatedAt: 'soon' },
       { ...entry(sam), id: good.id },
       record('deep', sam.id, { a: JSON.parse('['.repeat(40) + ']'.repeat(40)) }),

@@ -3,7 +3,11 @@ import { join } from 'node:path';
 
 import { OperatorError } from '../errors';
 import { MIGRATIONS_DIR } from '../release';
-import type { Database } from './database';
+import type { Database, Sql } from './database';
+
+export async function appliedMigrations(sql: Sql): Promise<string[]> {
+  return (await sql.query<{ name: string }>('SELECT name FROM migrations')).map(({ name }) => name);
+}
 
 /** All pending migrations or none, and one instance at a time. */
 export async function migrate(db: Database): Promise<void> {
@@ -12,7 +16,7 @@ export async function migrate(db: Database): Promise<void> {
     await sql.script(`
       SELECT pg_advisory_xact_lock(hashtext('care-binder migrations'));
       CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY, applied_at timestamptz NOT NULL DEFAULT now())`);
-    const applied = (await sql.query<{ name: string }>('SELECT name FROM migrations')).map(({ name }) => name);
+    const applied = await appliedMigrations(sql);
     if (applied.some((name) => !names.includes(name)))
       throw new OperatorError('This database was written by a newer Care Binder. Install that release or a later one.');
     for (const name of names.filter((each) => !applied.includes(each))) {

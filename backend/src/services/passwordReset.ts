@@ -7,7 +7,7 @@ import type { Services } from '.';
 import { Refusal } from '../errors';
 import type { User } from '../generated/client';
 import { later, MINUTE } from '../utils/time';
-import { replacePassword } from './accounts';
+import { lockAccount, replacePassword } from './accounts';
 import { countAttempt, forgetAttempts, limitFailures, limitsFor } from './attempts';
 import { endOtherSessions } from './sessions';
 import type { Session } from './tokens';
@@ -22,7 +22,7 @@ const EVEN_REPLY_MS = 200;
 
 async function storeCode({ db, tokens, now }: Services, user: User, code: string): Promise<boolean> {
   return db.transaction(async (sql) => {
-    await sql.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [user.id]);
+    await lockAccount(sql, user.id);
     const stored = await sql.query(
       `INSERT INTO reset_codes (user_id, digest, expires_at) SELECT $1, $2, $4
        WHERE (SELECT count(*) FROM reset_codes WHERE user_id = $1 AND expires_at > $3) < $5

@@ -11,7 +11,7 @@ async function flush(path: string, flags: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-export function flushFile(path: string): Promise<void> {
+function flushFile(path: string): Promise<void> {
   return flush(path, 'r+');
 }
 

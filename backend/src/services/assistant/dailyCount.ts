@@ -5,6 +5,7 @@ import { LIMITS } from '@care-binder/core/records';
 import type { Services } from '..';
 import { Refusal } from '../../errors';
 import { DAY, later } from '../../utils/time';
+import { lockAccount } from '../accounts';
 
 const TAKE_PLACE = `
   INSERT INTO assistant_calls (id, user_id, at)
@@ -19,8 +20,7 @@ export async function withinDailyLimit<Result>(
 ): Promise<Result> {
   const [id, at] = [randomUUID(), now()];
   const taken = await db.transaction(async (sql) => {
-    // The account's row is the lock, so that calls on any instance count one at a time.
-    await sql.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+    await lockAccount(sql, userId);
     return sql.query(TAKE_PLACE, [id, userId, at, later(at, -DAY), LIMITS.assistantMessagesPerDay]);
   });
   if (taken.length === 0) throw new Refusal('assistant_limit');

@@ -1,5 +1,4 @@
 // A backup is a ZIP: tables/NAME/N.json with each table's rows, files/KEY, the secret, and a manifest of their hashes.
-import { createHash } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
@@ -8,6 +7,7 @@ import * as z from 'zod';
 
 import { TABLES } from '../../db/database';
 import { OperatorError } from '../../errors';
+import { sha256Of } from '../../utils/hash';
 
 export const MANIFEST = 'manifest.json';
 export const SECRET = 'secret';
@@ -17,7 +17,6 @@ export const KEPT_TABLES = TABLES.filter((table) => !SHORT_LIVED.includes(table)
 
 export const tableFolder = (table: string): string => `tables/${table}/`;
 export const fileEntry = (storageKey: string): string => `files/${storageKey}`;
-export const sha256Of = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('hex');
 
 const manifestSchema = z.object({
   format: z.literal(1),

@@ -6,11 +6,13 @@ import { pipeline } from 'node:stream/promises';
 
 import type { Services } from '..';
 import type { Sql } from '../../db/database';
+import { appliedMigrations } from '../../db/migrate';
 import { OperatorError } from '../../errors';
 import { moveDurably } from '../../utils/durable';
+import { sha256Of } from '../../utils/hash';
 import { zipStream, type AddEntry } from '../../utils/zip';
 import { loadSecret } from '../secret';
-import { fileEntry, KEPT_TABLES, MANIFEST, SECRET, sha256Of, tableFolder, withArchive, type Manifest } from './archive';
+import { fileEntry, KEPT_TABLES, MANIFEST, SECRET, tableFolder, withArchive, type Manifest } from './archive';
 
 type Add = (name: string, bytes: Buffer) => Promise<void>;
 
@@ -37,7 +39,7 @@ async function fill({ db, files, config, now }: Services, addEntry: AddEntry): P
     await sql.script('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
     for (const table of KEPT_TABLES) rowCounts.set(table, await addTable(sql, table, add));
     return {
-      migrations: (await sql.query<{ name: string }>('SELECT name FROM migrations')).map(({ name }) => name),
+      migrations: await appliedMigrations(sql),
       stored: await sql.query<{ key: string; sha256: string }>('SELECT storage_key AS key, sha256 FROM files'),
     };
   });

@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 
 import type { Services } from '..';
 import type { Sql } from '../../db/database';
+import { appliedMigrations } from '../../db/migrate';
 import { OperatorError } from '../../errors';
 import { DAY, later } from '../../utils/time';
 import { removeLooseFiles } from '../files';
@@ -67,7 +68,7 @@ async function askDevicesFor(sql: Sql, { user_id: userId, document_id: id }: Fil
 /** Files go in first and the rows follow in one transaction, so a restore that breaks off changes no account. */
 export async function restore(services: Services, archive: Archive, replace: boolean): Promise<void> {
   const { db, config } = services;
-  const known = (await db.query<{ name: string }>('SELECT name FROM migrations')).map(({ name }) => name);
+  const known = await appliedMigrations(db);
   if (archive.migrations.some((name) => !known.includes(name)))
     throw new OperatorError('This backup was made by a newer Care Binder. Install that release or a later one.');
   if (!replace) await requireEmpty(db);
