@@ -1,3 +1,5 @@
+import { createGunzip } from 'node:zlib';
+
 import { syncReply, syncRequest } from '@care-binder/core/api';
 import { LIMITS } from '@care-binder/core/records';
 
@@ -6,6 +8,8 @@ import type { Routes } from './routes';
 
 /** Below this, compressing a reply costs more than sending it. */
 const WORTH_COMPRESSING = 1400;
+/** Each piece is a trip to another thread, and zlib's own are 16 KB. */
+const INFLATED_PIECE = 256 * 1024;
 
 export const syncRoutes: Routes = async (app, { services }) => {
   app.post(
@@ -14,7 +18,10 @@ export const syncRoutes: Routes = async (app, { services }) => {
       schema: { summary: 'Send changes and receive newer records', body: syncRequest, response: { 200: syncReply } },
       // The limit applies after inflating.
       bodyLimit: LIMITS.syncBytes,
-      decompress: { requestEncodings: ['gzip'] },
+      decompress: {
+        requestEncodings: ['gzip'],
+        zlib: { createGunzip: () => createGunzip({ chunkSize: INFLATED_PIECE }) },
+      },
       // The service checks each change alone, so that one bad record cannot hold back the rest.
       validatorCompiler: () => () => true,
     },

@@ -39,12 +39,13 @@ const WRITE = `
     INSERT INTO marks (user_id, mark) SELECT id, mark FROM account
   ), written AS (
     INSERT INTO records (user_id, seq, id, profile_id, about_id, kind, body)
-    SELECT account.id, seq, sent.id, profile_id, about_id, kind, body
+    SELECT ($1::uuid[])[place], seq, id, profile_id, about_id, kind, body
     FROM unnest(
       string_to_array($7, ',')::int[], string_to_array($8, ',')::bigint[], string_to_array($9, ',')::uuid[],
       string_to_array($10, ',')::uuid[], string_to_array($11, ',', '')::uuid[], string_to_array($12, ','),
       string_to_array($13, E'\\n')
-    ) AS sent (place, seq, id, profile_id, about_id, kind, body) JOIN account USING (place)
+    ) AS sent (place, seq, id, profile_id, about_id, kind, body)
+    WHERE place = ANY (ARRAY(SELECT place FROM account))
     ON CONFLICT (user_id, id) DO UPDATE
     SET body = excluded.body, seq = excluded.seq, about_id = coalesce(excluded.about_id, records.about_id)
   )

@@ -28,6 +28,8 @@ const outline = z.object({
   ),
 });
 
+const compiledRecord = z.compile(syncRecord);
+
 function fieldsOf({ issues }: z.core.$ZodError): Record<string, string> {
   return Object.fromEntries(issues.map(({ path, message }) => [String(path[0] ?? 'body'), message]));
 }
@@ -51,7 +53,7 @@ function faultOf({ id, kind, profileId, deleted, data, clock }: SyncRecord): Fau
 }
 
 function readChange(change: { id: string }): SentChange {
-  const parsed = syncRecord.safeParse(change);
+  const parsed = compiledRecord.safeParse(change);
   if (!parsed.success) return { id: change.id, fault: { code: 'record_invalid', fields: fieldsOf(parsed.error) } };
   // The data as it came, since the parser's copy leaves out a field named __proto__.
   const record = parsed.data;
