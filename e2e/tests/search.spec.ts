@@ -17,6 +17,15 @@ test('one search finds every kind, ignores case and accents, and shows the match
     prescriber: 'JOSÉ Ruiz',
     endDate: '2020-01-31',
   });
+  const clobazam = { name: 'Clobazam', frequency: 'Daily' };
+  for (const year of [2020, 2021, 2022])
+    await account.add(sam, 'medication', {
+      ...clobazam,
+      dose: '1 mL',
+      startDate: `${year}-01-01`,
+      endDate: `${year}-12-31`,
+    });
+  await account.add(sam, 'medication', { ...clobazam, dose: '2 mL', startDate: '2023-01-01' });
   await account.add(sam, 'carePlan', { title: 'Oxygen', body: 'Aim for 100%_ on the monitor' });
   for (const day of [1, 2, 3, 4, 5])
     await account.add(sam, 'journalEntry', {
@@ -35,6 +44,9 @@ test('one search finds every kind, ignores case and accents, and shows the match
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Medications', 'Contacts']);
   await expect(matches).toHaveText(['JOSÉ', 'José']);
   await expect(binder.row('Baclofen')).toContainText('Ended 31 Jan 2020');
+
+  await search.fill('clobazam');
+  await expect(binder.row('Clobazam').first()).toContainText('2 mL');
 
   await search.fill('%_');
   await expect(matches).toHaveText(['%_']);
