@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   checked: { borderColor: colors.action, backgroundColor: colors.action },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
 });

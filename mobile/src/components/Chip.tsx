@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { colors, radius, space, TAP_SIZE } from '@/constants/theme';
+import { colors, column, space, TAP_SIZE } from '@/constants/theme';
 import { Pressable } from '@/platform/primitives';
 
 import { Text } from './Text';
@@ -30,8 +30,9 @@ export function Chip({ label, spokenLabel, chosen, onPress }: ChipProps): ReactE
   );
 }
 
-/** A sideways row of filter chips, as wide as the screen. */
+/** A sideways row of filter chips, as wide as the screen. On a wide one they wrap, since a mouse cannot swipe. */
 export function ChipBar({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const isWide = useWindowDimensions().width > column.maxWidth;
   return (
     <ScrollView
       horizontal
@@ -40,7 +41,7 @@ export function ChipBar({ label, children }: { label: string; children: ReactNod
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.barContent}
+      contentContainerStyle={[styles.barContent, isWide && styles.wrapping]}
     >
       {children}
     </ScrollView>
@@ -55,7 +56,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.lg,
-    borderRadius: radius.pill,
+    paddingVertical: 6,
+    borderRadius: TAP_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.tint },
   chosen: { backgroundColor: colors.action, borderColor: colors.action },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  wrapping: { width: '100%', flexWrap: 'wrap' },
   barContent: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -30,7 +30,7 @@ export function EmergencyBanner(): ReactElement {
 
 const styles = StyleSheet.create({
   banner: {
-    padding: space.sm,
+    padding: space.xs,
     paddingLeft: space.md,
     borderRadius: radius.field,
     borderWidth: 1.5,

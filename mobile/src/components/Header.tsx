@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, column, space } from '@/constants/theme';
+import { BAR_TEXT_GROWTH, colors, column, space, type TextVariant } from '@/constants/theme';
 import { useLeave } from '@/hooks/useLeave';
 import { View } from '@/platform/primitives';
 
@@ -16,6 +16,29 @@ export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+interface HeaderTitlesProps {
+  title: string;
+  subtitle?: string;
+  variant: TextVariant;
+  centered?: boolean;
+}
+
+export function HeaderTitles({ title, subtitle, variant, centered }: HeaderTitlesProps): ReactElement {
+  const shared = { centered, maxFontSizeMultiplier: BAR_TEXT_GROWTH };
+  return (
+    <View style={[styles.titles, variant === 'pageTitle' && styles.rootTitles]}>
+      <Text variant={variant} level={1} {...shared}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="caption" {...shared}>
+          {subtitle}
+        </Text>
+      )}
     </View>
   );
 }
@@ -35,12 +58,7 @@ export function Header({ title, subtitle, isRoot, children }: HeaderProps): Reac
   return (
     <HeaderBar>
       {!isRoot && <IconButton icon="arrow-left" label={t('common.back')} onPress={leave} />}
-      <View style={[styles.titles, isRoot && styles.rootTitles]}>
-        <Text variant={isRoot ? 'pageTitle' : 'largeTitle'} level={1}>
-          {title}
-        </Text>
-        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
-      </View>
+      <HeaderTitles title={title} subtitle={subtitle} variant={isRoot ? 'pageTitle' : 'largeTitle'} />
       {children}
     </HeaderBar>
   );
@@ -52,11 +70,15 @@ const styles = StyleSheet.create({
     ...column,
     minHeight: 60,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
-  titles: { flex: 1 },
+  // With less room than this, the buttons go on to a second line.
+  titles: { flexGrow: 1, flexBasis: 116 },
   rootTitles: { paddingLeft: space.sm },
 });

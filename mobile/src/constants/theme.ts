@@ -39,6 +39,9 @@ export const radius = { small: 10, field: 14, card: 18, pill: 999 } as const;
 
 export const TAP_SIZE = 44;
 
+/** How far the titles of the header and tab bars follow large text. Beyond it they would crowd out the page. */
+export const BAR_TEXT_GROWTH = 1.3;
+
 /** Keeps content readable on a wide screen. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 

@@ -3,10 +3,8 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
-import { HeaderBar } from '@/components/Header';
+import { HeaderBar, HeaderTitles } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { TopFirst } from '@/components/TopFirst';
 import { useLeave } from '@/hooks/useLeave';
 import { toast } from '@/stores/toast';
@@ -77,16 +75,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const header = (
     <HeaderBar>
       <Button compact meaning="link" label={t('common.cancel')} onPress={leave} />
-      <Stack grow gap="none">
-        <Text variant="title" level={1} centered>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" centered>
-            {subtitle}
-          </Text>
-        )}
-      </Stack>
+      <HeaderTitles centered variant="title" title={title} subtitle={subtitle} />
       <Button compact label={saveLabel} onPress={() => finish(submit, afterSave ?? leave)} />
     </HeaderBar>
   );

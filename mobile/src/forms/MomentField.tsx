@@ -3,7 +3,7 @@ import { formatClockTime, formatDate, formatTime } from '@care-binder/core/forma
 import { t } from '@care-binder/core/i18n';
 import { isUnreadable, readTime, type Reading } from '@care-binder/core/input';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Input } from '@/components/Input';
 import { Inline } from '@/components/Stack';
@@ -38,6 +38,8 @@ export function MomentField({ name, timeZone, ...frame }: FieldProps & { timeZon
     (moment) => show(moment, timeZone),
     (text) => read(text, timeZone),
   );
+  // In large text the two boxes each take a line.
+  const { fontScale } = useWindowDimensions();
   const date = value && wallTimeOf(value, timeZone).date;
   const partLabel = (part: 'date' | 'time'): string =>
     t('common.form.part', { label: frame.label, part: t(`common.form.${part}`) });
@@ -57,7 +59,7 @@ export function MomentField({ name, timeZone, ...frame }: FieldProps & { timeZon
       echo={value && date ? `${echoDate(date)}, ${formatTime(value, timeZone)}` : undefined}
     >
       <Inline wrap>
-        <View style={styles.date}>
+        <View style={{ flexGrow: 3, flexBasis: 170 * fontScale }}>
           <DateInput
             ref={ref}
             label={partLabel('date')}
@@ -67,7 +69,7 @@ export function MomentField({ name, timeZone, ...frame }: FieldProps & { timeZon
             onChangeText={(text) => type({ ...typed, date: text })}
           />
         </View>
-        <View style={styles.time}>
+        <View style={{ flexGrow: 2, flexBasis: 105 * fontScale }}>
           <Input
             label={partLabel('time')}
             placeholder={t('common.form.time')}
@@ -82,8 +84,3 @@ export function MomentField({ name, timeZone, ...frame }: FieldProps & { timeZon
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 170 },
-  time: { flexGrow: 2, flexBasis: 105 },
-});

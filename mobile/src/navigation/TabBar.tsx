@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { colors, column, radius, space } from '@/constants/theme';
+import { BAR_TEXT_GROWTH, colors, column, radius, space } from '@/constants/theme';
 import { Pressable, View } from '@/platform/primitives';
 
 import type { TabName } from './types';
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                 weight="700"
                 color={ink}
                 centered
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
                 style={styles.label}
               >
                 {t(`common.tabs.${name}`)}

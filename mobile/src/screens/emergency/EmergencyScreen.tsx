@@ -43,7 +43,7 @@ function Emergency({ profileId }: { profileId: string | null }): ReactElement {
   }, [records, today]);
 
   const header = (
-    <Header title={t('emergency.title')} subtitle={summary?.profile?.data.name}>
+    <Header title={t('common.tabs.Emergency')} subtitle={summary?.profile?.data.name}>
       {summary?.profile && <ShareButton summary={{ ...summary, profile: summary.profile }} />}
     </Header>
   );

@@ -8,7 +8,6 @@ import { Chip } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { Inline } from '@/components/Stack';
 import { TopFirst } from '@/components/TopFirst';
-import { space } from '@/constants/theme';
 import { useSyncStatus } from '@/stores/syncStatus';
 
 import { Allergies } from './sections/Allergies';
@@ -80,5 +79,5 @@ function Jump({ name, spoken, onPress }: JumpProps): ReactElement {
 
 const styles = StyleSheet.create({
   // Up against the banner: every point here is one less for the allergies.
-  sections: { gap: space.sm, marginTop: -space.md },
+  sections: { gap: 6, marginTop: -14 },
 });

@@ -11,6 +11,7 @@ import { FormScreen } from '@/forms/FormScreen';
 import { changedFields, toData, toFormValues, type FormValues } from '@/forms/formValues';
 import { fieldsOf } from '@/forms/RecordField';
 import { resolverOf } from '@/forms/resolver';
+import { useRecord } from '@/hooks/useBinder';
 import { useLeave } from '@/hooks/useLeave';
 import { newId, saveWithUndo } from '@/hooks/writes';
 import type { ScreenProps } from '@/navigation/types';
@@ -53,6 +54,7 @@ function ChangeDoseForm({
   afterSave,
 }: ChangeDoseFormProps): ReactElement {
   const today = useToday();
+  const { data: profile } = useRecord('profile', profileId);
   const [id] = useState(newId);
   const [lastOpen] = useState(() => openEntries(history, today).at(-1));
   // A course keeps its last day through a change of dose.
@@ -85,7 +87,7 @@ function ChangeDoseForm({
   return (
     <FormScreen
       title={t(lastOpen ? 'medications.change.title' : 'medications.change.restart')}
-      subtitle={before.name}
+      subtitle={profile?.data.name}
       form={form}
       onSave={write}
       afterSave={() => afterSave(id)}

@@ -4,6 +4,7 @@ import { formatVisitStart, type Agenda, type Question } from '@care-binder/core/
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card, SectionLabel } from '@/components/Card';
 import { Chip, ChipBar } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
@@ -65,6 +66,8 @@ export function QuestionsScreen({ profileId }: ProfileProps): ReactElement {
     answered: answered.records.map((question) => ({ question })),
   };
 
+  const addOne = { label: kindLabel('question', 'add'), onPress: () => add(profileId, 'question') };
+
   return (
     <ListScreen
       header={<ProfileHeader profileId={profileId} title={kindLabel('question', 'many')} />}
@@ -80,7 +83,7 @@ export function QuestionsScreen({ profileId }: ProfileProps): ReactElement {
           ))}
         </ChipBar>
       }
-      add={{ label: kindLabel('question', 'add'), onPress: () => add(profileId, 'question') }}
+      add={isWhole && items[shown].length === 0 ? undefined : addOne}
       data={items[shown]}
       keyExtractor={({ question }) => question.id}
       onEndReached={shown === 'answered' ? answered.loadMore : undefined}
@@ -95,7 +98,9 @@ export function QuestionsScreen({ profileId }: ProfileProps): ReactElement {
             icon={kindIcons.question}
             title={t(`visits.questions.empty.${shown}`)}
             hint={t(`visits.questions.emptyHint.${shown}`)}
-          />
+          >
+            <Button icon="plus" {...addOne} />
+          </EmptyState>
         ) : null
       }
       renderItem={({ item: { question, label, hint, isWaiting } }) => (

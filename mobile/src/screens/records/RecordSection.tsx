@@ -57,7 +57,7 @@ export function RecordSection<K extends Kind>({
       data={items}
       keyExtractor={({ record }) => record.id}
       ListHeaderComponent={
-        isWhole && !query.isError && !intro ? null : (
+        isWhole && !query.isError && (isEmpty || !intro) ? null : (
           <Stack>
             <ReadState query={query} unreadable={query.data?.unreadable} />
             {records.length > 0 && intro}

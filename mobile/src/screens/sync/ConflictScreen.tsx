@@ -40,21 +40,22 @@ function Decision({ conflict }: { conflict: BinderRecord<'conflict'> }): ReactEl
         {name}
       </Text>
       <Text>{t('sync.conflict.intro')}</Text>
-      <Versions sides={sides} />
-      {restore && (
+      <Versions sides={sides}>
+        {restore && (
+          <Button
+            meaning="secondary"
+            icon="rotate-ccw"
+            label={t(sides.lost === 'deleted' ? 'sync.conflict.restoreDeletion' : 'sync.conflict.restore')}
+            onPress={() => settle(restore, t('sync.conflict.restored'))}
+          />
+        )}
         <Button
           meaning="secondary"
-          icon="rotate-ccw"
-          label={t(sides.lost === 'deleted' ? 'sync.conflict.restoreDeletion' : 'sync.conflict.restore')}
-          onPress={() => settle(restore, t('sync.conflict.restored'))}
+          icon="check"
+          label={t('sync.conflict.dismiss')}
+          onPress={() => settle(dismissal(conflict), t('sync.conflict.dismissed'))}
         />
-      )}
-      <Button
-        meaning="secondary"
-        icon="check"
-        label={t('sync.conflict.dismiss')}
-        onPress={() => settle(dismissal(conflict), t('sync.conflict.dismissed'))}
-      />
+      </Versions>
     </>
   );
 }

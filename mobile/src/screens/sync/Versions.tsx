@@ -54,11 +54,17 @@ function Value(props: { label: string; side: string; text?: MarkedText; absent: 
   );
 }
 
-/** What differs, side by side with the changed words marked, and then what the two versions share. */
-export function Versions({ sides }: { sides: ConflictSides }): ReactElement {
+/** What differs, side by side with the changed words marked; the choices; and then what the two versions share. */
+export function Versions({ sides, children }: { sides: ConflictSides; children: ReactNode }): ReactElement {
   const homeCountry = useSettings((settings) => settings.homeCountry);
   const { conflict, current, lost } = sides;
-  if (lost === 'unreadable') return <Notice text={t('sync.conflict.unreadable')} />;
+  if (lost === 'unreadable')
+    return (
+      <>
+        <Notice text={t('sync.conflict.unreadable')} />
+        {children}
+      </>
+    );
 
   const { differing, shared, differsUnseen } = compareVersions(current, lost === 'deleted' ? null : lost, homeCountry);
   const deleted = t('sync.conflict.deleted');
@@ -84,6 +90,7 @@ export function Versions({ sides }: { sides: ConflictSides }): ReactElement {
       </Card>
       {differsUnseen && <Notice tone="info" text={t('sync.conflict.hidden')} />}
       {differing.length === 0 && !differsUnseen && <Notice tone="info" text={t('sync.conflict.same')} />}
+      {children}
       {shared.length > 0 && (
         <>
           <SectionLabel>{t('sync.conflict.shared')}</SectionLabel>

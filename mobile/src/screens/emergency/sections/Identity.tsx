@@ -25,9 +25,9 @@ export function Identity({ profile, today }: { profile: Entry<'profile'>; today:
     <Card flush>
       <Stack gap="xs" style={styles.identity}>
         <Inline gap="md">
-          <ProfileAvatar profile={profile} size={52} />
+          <ProfileAvatar profile={profile} size={48} />
           <Stack grow gap="none">
-            <Text variant="heading" level={2}>
+            <Text variant="largeTitle" weight="900" level={2}>
               {name}
             </Text>
             <Text variant="title" weight="600">
@@ -61,7 +61,7 @@ function Measure({ label, value }: { label: string; value?: string }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  identity: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  identity: { paddingHorizontal: space.lg, paddingVertical: 6 },
   measures: { alignItems: 'flex-start' },
   measure: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -91,7 +91,7 @@ export function Remarks({ remarks }: { remarks: readonly (string | undefined)[] 
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: 6 },
+  heading: { justifyContent: 'space-between', paddingHorizontal: space.lg, paddingTop: 6, paddingBottom: space.xs },
   title: { textTransform: 'uppercase', letterSpacing: 0.6 },
-  line: { paddingHorizontal: space.lg, paddingVertical: 7, borderTopWidth: 1, borderTopColor: colors.hairline },
+  line: { paddingHorizontal: space.lg, paddingVertical: 6, borderTopWidth: 1, borderTopColor: colors.hairline },
 });
