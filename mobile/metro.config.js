@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -6,8 +9,15 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm', 'pfb', 'bcmap');
 
 // A module is evaluated at its first use rather than at launch, so Emergency waits for nothing that it does not show.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// The other screens and the forms take their imports with them, so that src/shell/warmUp.web.ts can ready them whole.
+const source = join(__dirname, 'src');
+const readiedWhole = readdirSync(source, { recursive: true }).filter((file) =>
+  /^(forms|screens(?!.(emergency|profiles))).*\.tsx$/.test(file),
+);
+const blockList = Object.fromEntries(readiedWhole.map((file) => [join(source, file), true]));
+
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' ? { blockList } : true },
 });
 
 // Metro bundles all that a library's index re-exports, and its tree shaking keeps most of it too. The app calls none of

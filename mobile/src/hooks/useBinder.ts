@@ -1,4 +1,4 @@
-import type { BinderRecord, Kind } from '@care-binder/core/records';
+import { EMERGENCY_KINDS, type BinderRecord, type Kind } from '@care-binder/core/records';
 import type { RecordList, RecordQuery, Snapshot } from '@care-binder/core/store';
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -56,6 +56,13 @@ export function useSnapshot<K extends Kind>(
   kinds: readonly K[],
 ): UseQueryResult<Snapshot<K>> {
   return useBinderQuery(kinds, ['snapshot', profileId, kinds], () => binder.snapshot(profileId, kinds));
+}
+
+export type KeyFacts = Snapshot<(typeof EMERGENCY_KINDS)[number]>;
+
+/** What Emergency is made from. The profile list and the Binder draw on the same read, so each opens the next at once. */
+export function useKeyFacts(profileId: string | null): UseQueryResult<KeyFacts> {
+  return useSnapshot(profileId, EMERGENCY_KINDS);
 }
 
 export interface PagedRecords<K extends Kind> extends RecordList<K> {

@@ -5,6 +5,7 @@ import { onBinderChange } from '@/db';
 import { keepForOffline } from './releases.web';
 import { InsecurePage, ParkedPage, WaitingPage } from './ShellPages.web';
 import { useTabState } from './tab.web';
+import { warmUp } from './warmUp.web';
 
 const INSTALL_DELAY_MS = 1000;
 
@@ -15,6 +16,8 @@ export function inShell(App: ComponentType): ComponentType {
   // Outside React, so that a release which fails to render is still replaced by the next. It waits a moment because
   // installing fetches the whole release, which must not hold up the first screen.
   setTimeout(keepForOffline, INSTALL_DELAY_MS);
+
+  setTimeout(warmUp, INSTALL_DELAY_MS);
 
   // Asked once there is something to lose, since Firefox puts the question to the person.
   const stop = onBinderChange(() => {

@@ -1,5 +1,4 @@
 import { t } from '@care-binder/core/i18n';
-import { EMERGENCY_KINDS } from '@care-binder/core/records';
 import { emergencySummary } from '@care-binder/core/summaries';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, type ReactElement } from 'react';
@@ -8,7 +7,7 @@ import type { ScrollView } from 'react-native';
 import { EmergencyBanner } from '@/components/EmergencyBanner';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { useSnapshot } from '@/hooks/useBinder';
+import { useKeyFacts } from '@/hooks/useBinder';
 import type { ProfileProps } from '@/navigation/area';
 import type { ScreenProps } from '@/navigation/types';
 import { keepAwake } from '@/platform/keepAwake';
@@ -29,7 +28,7 @@ export function EmergencyTab({ profileId }: ProfileProps): ReactElement {
 
 /** With no `profileId` it reads every profile, so that an only child's summary still takes one read. */
 function Emergency({ profileId }: { profileId: string | null }): ReactElement {
-  const query = useSnapshot(profileId, EMERGENCY_KINDS);
+  const query = useKeyFacts(profileId);
   const today = useToday();
   const scrollRef = useRef<ScrollView>(null);
   useFocusEffect(keepAwake);

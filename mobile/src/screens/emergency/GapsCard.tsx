@@ -1,11 +1,10 @@
 import { t } from '@care-binder/core/i18n';
-import { EMERGENCY_KINDS } from '@care-binder/core/records';
 import { emergencyGaps, emergencySummary, type EmergencyGap } from '@care-binder/core/summaries';
 import type { ReactElement } from 'react';
 
 import { Group } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { useSnapshot } from '@/hooks/useBinder';
+import { useKeyFacts } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ProfileProps } from '@/navigation/area';
 import { useToday } from '@/stores/clock';
@@ -16,9 +15,8 @@ import { useSetupShown } from '../binder/setup';
 /** The next ones appear as these are filled. */
 const MOST_SHOWN = 4;
 
-/** Its read is the summary's own, so the Emergency tab then opens with nothing to wait for. */
 export function GapsCard({ profileId }: ProfileProps): ReactElement | null {
-  const { data: records } = useSnapshot(profileId, EMERGENCY_KINDS);
+  const { data: records } = useKeyFacts(profileId);
   const hasArrived = useSyncStatus(({ emergencyReady }) => emergencyReady);
   const isSettingUp = useSetupShown(profileId);
   const today = useToday();

@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Inline } from '@/components/Stack';
 import { space } from '@/constants/theme';
-import { useRecords } from '@/hooks/useBinder';
+import { useKeyFacts } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { useSyncStatus } from '@/stores/syncStatus';
 
@@ -52,7 +52,8 @@ export function ProfileCard({ profile }: { profile: BinderRecord<'profile'> }): 
 }
 
 function AllergyCount({ profile }: { profile: BinderRecord<'profile'> }): ReactElement | null {
-  const { data: allergies, isError } = useRecords(profile.id, 'allergy');
+  const { data, isError } = useKeyFacts(profile.id);
+  const allergies = data?.allergy;
   const hasArrived = useSyncStatus(({ emergencyReady }) => emergencyReady);
   if (isError || !hasArrived) return <Badge tone="attention" label={t('binder.allergies.notLoaded')} />;
   if (!allergies) return null;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Group } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { useRecords } from '@/hooks/useBinder';
+import { useKeyFacts } from '@/hooks/useBinder';
 import type { ProfileProps } from '@/navigation/area';
 
 import { ConflictRow } from './ConflictRow';
@@ -15,7 +15,7 @@ const MOST_CONFLICTS = 3;
 /** Conflicts and refused records, for the Binder's first screen. */
 export function SyncAttention({ profileId }: ProfileProps): ReactElement {
   const navigation = useNavigation();
-  const conflicts = useRecords(profileId, 'conflict').data?.records ?? [];
+  const conflicts = useKeyFacts(profileId).data?.conflict.records ?? [];
   const hasRefused = useRefused().some((record) => record.profileId === profileId);
   const further = conflicts.length - MOST_CONFLICTS;
   const openSync = (): void => navigation.navigate('Sync');

@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { TopFirst } from '@/components/TopFirst';
+import { useKeyFacts } from '@/hooks/useBinder';
 import type { ProfileProps } from '@/navigation/area';
 import { allAreas } from '@/navigation/areas';
 
@@ -21,8 +22,10 @@ import { SECTION_KINDS, useOverview } from './useOverview';
 
 export function BinderTab({ profileId }: ProfileProps): ReactElement {
   const navigation = useNavigation();
-  const query = useOverview(profileId);
-  const overview = query.data;
+  const facts = useKeyFacts(profileId).data;
+  const { overview, query } = useOverview(profileId);
+  const profile = facts?.profile.records[0];
+  const severe = facts?.allergy.records.filter(({ data }) => data.severity === 'severe') ?? [];
   const cards = allAreas().flatMap(({ binderCards = [] }) => binderCards);
   return (
     <Screen
@@ -37,14 +40,14 @@ export function BinderTab({ profileId }: ProfileProps): ReactElement {
         </ProfileHeader>
       }
     >
-      <ReadState query={query} unreadable={overview?.unreadable} />
-      {overview?.profile && <ChildCard profile={overview.profile} />}
-      {!!overview?.severeAllergies.length && (
+      <ReadState query={query} unreadable={facts && facts.allergy.unreadable + facts.medication.unreadable} />
+      {profile && <ChildCard profile={profile} />}
+      {severe.length > 0 && (
         <Notice
           tone="emergency"
           icon="alert-triangle"
-          title={t('binder.home.severeAllergies', { count: overview.severeAllergies.length })}
-          text={overview.severeAllergies.map(({ data }) => joinParts(data.substance, data.reaction)).join('\n')}
+          title={t('binder.home.severeAllergies', { count: severe.length })}
+          text={severe.map(({ data }) => joinParts(data.substance, data.reaction)).join('\n')}
         />
       )}
       {cards.map((card, index) => createElement(card(), { key: index, profileId }))}

@@ -3,7 +3,7 @@ import type { BinderRecord } from '@care-binder/core/records';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { binder } from '@/db';
-import { useBinderQuery } from '@/hooks/useBinder';
+import { useBinderQuery, useKeyFacts } from '@/hooks/useBinder';
 import { useToday } from '@/stores/clock';
 
 /** The Binder's sections, in the order shown. */
@@ -28,25 +28,19 @@ export interface Overview {
   counts: Record<SectionKind, number>;
   currentMedications: number;
   emergencyContacts: number;
-  severeAllergies: BinderRecord<'allergy'>[];
-  unreadable: number;
 }
 
-/** Everything on the Binder's first screen in one answer, so that it is drawn once. */
-export function useOverview(profileId: string): UseQueryResult<Overview> {
+/** How full each section is. */
+export function useOverview(profileId: string): { overview?: Overview; query: UseQueryResult } {
   const today = useToday();
-  return useBinderQuery(['profile', ...SECTION_KINDS], ['overview', profileId, today], async () => {
-    const [{ profile, allergy, medication, contact }, counts] = await Promise.all([
-      binder.snapshot(profileId, ['profile', 'allergy', 'medication', 'contact']),
-      binder.counts(profileId, SECTION_KINDS),
-    ]);
-    return {
-      profile: profile.records[0] ?? null,
-      counts,
-      currentMedications: medication.records.filter((each) => isCurrent(each, today)).length,
-      emergencyContacts: contact.records.filter(({ data }) => data.emergency).length,
-      severeAllergies: allergy.records.filter(({ data }) => data.severity === 'severe'),
-      unreadable: allergy.unreadable + medication.unreadable,
+  const facts = useKeyFacts(profileId);
+  const counts = useBinderQuery(SECTION_KINDS, ['counts', profileId], () => binder.counts(profileId, SECTION_KINDS));
+  const overview = facts.data &&
+    counts.data && {
+      profile: facts.data.profile.records[0] ?? null,
+      counts: counts.data,
+      currentMedications: facts.data.medication.records.filter((each) => isCurrent(each, today)).length,
+      emergencyContacts: facts.data.contact.records.filter(({ data }) => data.emergency).length,
     };
-  });
+  return { overview, query: facts.isError ? facts : counts };
 }

@@ -29,8 +29,8 @@ function stepsOf({ profile, counts, currentMedications, emergencyContacts }: Ove
 
 /** Progress is read from the binder itself, so set-up resumes on any device. */
 export function useSetupSteps(profileId: string): SetupStep[] {
-  const { data } = useOverview(profileId);
-  return data ? stepsOf(data) : [];
+  const { overview } = useOverview(profileId);
+  return overview ? stepsOf(overview) : [];
 }
 
 const hiddenFor = saved<string[]>('setupHidden');
