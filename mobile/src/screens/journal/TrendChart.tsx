@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@care-binder/core/dates';
 import { formatDate } from '@care-binder/core/format';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 // One by one, since the package's index brings every kind of chart with it.
@@ -35,6 +35,9 @@ export function TrendChart({ label, dates, series, max, width, height }: TrendCh
   const plot = { width: width - SCALE_WIDTH, height };
   const domain = { x: [0, dates.length - 1], y: [0, max] } as { x: [number, number]; y: [number, number] };
   const frame = { ...plot, domain, padding: INSET, standalone: false, groupComponent: <G /> };
+  const marks = series.flatMap(({ color, symbol, values }) =>
+    values.flatMap((y, x) => (y === null ? [] : { x, y, color, symbol })),
+  );
   const ticks = [max, max / 2, 0];
   const [first = '', last = ''] = [dates[0], dates.at(-1)];
   return (
@@ -51,21 +54,20 @@ export function TrendChart({ label, dates, series, max, width, height }: TrendCh
           {[INSET, height / 2, height - INSET].map((y) => (
             <Line key={y} x1={0} x2={plot.width} y1={y} y2={y} stroke={colors.hairline} />
           ))}
-          {series.map(({ label: key, color, symbol, values }) => {
-            const data = values.map((y, x) => ({ x, y }));
-            return (
-              <Fragment key={key}>
-                <VictoryLine {...frame} data={data} style={{ data: { stroke: color, strokeWidth: 2 } }} />
-                <VictoryScatter
-                  {...frame}
-                  data={data.filter(({ y }) => y !== null)}
-                  symbol={symbol}
-                  size={MARK_SIZE}
-                  style={{ data: { fill: color } }}
-                />
-              </Fragment>
-            );
-          })}
+          {series.map(({ label: key, color, values }) => (
+            <VictoryLine
+              key={key}
+              {...frame}
+              data={values.map((y, x) => ({ x, y }))}
+              style={{ data: { stroke: color, strokeWidth: 2 } }}
+            />
+          ))}
+          <VictoryScatter
+            {...frame}
+            data={marks}
+            size={MARK_SIZE}
+            style={{ data: { fill: ({ datum }) => datum.color } }}
+          />
         </Svg>
       </Inline>
       <Inline style={styles.dates}>
