@@ -13,6 +13,8 @@ const DEVICE_FAILURE =
   'dislodged|displaced|blocked|plugged|clogged|occluded|broke|broken|snapped|cracked|fail\\w*|malfunction\\w*|disconnected|not working|isnt working|stopped|wont go|leaking blood';
 const MEDICINE =
   'meds?|medicines?|medications?|pills?|tablets?|doses?|dosed|insulin|tylenol|ibuprofen|\\w+(?:azepam|azolam|azam|fen|phen|idine|cetam|barbital|phine|codone)|keppra|onfi';
+const MACHINE = 'vent|ventilator|bipap|concentrator';
+const WATER = 'pool|bath|bathtub|tub|water|pond|lake';
 const HAZARD =
   'batter(?:y|ies)|magnets?|bleach|detergent|pods?|cleaner|cleaning|chemicals?|antifreeze|sanitizer|mouthwash|alcohol|thc|cannabis|gummies|vitamins|coin|pills|bottle of|whole bottle|vape|nicotine|edibles?|poison';
 
@@ -32,6 +34,8 @@ export const ENGLISH_EMERGENCIES = {
     near('ribs|chest|neck', '(?:sucking|pulling|caving|sinking) in|not (?:moving|rising)|isnt (?:moving|rising)'),
     inOrder(OXYGEN, 'drop\\w*|fall\\w*|crash\\w*|plummet\\w*|low|[3-8]\\ds?|wont come up|ran out', 4),
     'desatting|desaturating',
+    inOrder('face ?down|floating|submerged|at the bottom', WATER),
+    inOrder('found|pulled', `(?:in|out of|from) (?:the|a|our) ${oneOf(WATER)}`, 2),
   ],
   heart: [
     'no (?:pulse|heart ?beat)|cardiac arrest|heart attack|chest pains?|cpr',
@@ -42,6 +46,8 @@ export const ENGLISH_EMERGENCIES = {
     near(FACE, BAD_COLOUR),
     inOrder(BECOMING, `${BAD_COLOUR}|white`, 2),
     inOrder(CHILD, BAD_COLOUR, 1),
+    near('rash|spots|dots|blotches', `purple|${inOrder(NOT, 'fade|fading|blanch\\w*', 1)}`, 6),
+    'petechiae|purpura|(?:ice|freezing) cold|cold to the touch',
     'cyanotic|cyanosis|clammy|(?:very|really|so|deathly) pale|pale and',
   ],
   seizure: [
@@ -58,7 +64,7 @@ export const ENGLISH_EMERGENCIES = {
       'wake|waking|wakin|woken|awaken|stay awake|com(?:e|ing) (?:round|around)',
       3,
     ),
-    inOrder(NOT, 'open(?:ing)? (?:his|her|their) eyes', 1),
+    inOrder(FAILING, 'open(?:ing)? (?:his|her|their) eyes|keep (?:his|her|their) eyes open', 3),
     inOrder(CHILD, '(?:not|isnt) moving|wont move|stopped moving', 1),
     inOrder(`${BECOMING}|is|hes|shes|and|all`, 'limp|floppy', 1),
     'los[ts]\\w* conscious\\w*|stopped responding|stroke right now|having a stroke|face is drooping',
@@ -66,6 +72,7 @@ export const ENGLISH_EMERGENCIES = {
   choking: [
     'choking|choked|chokes|aspirating|just aspirated|(?:is|hes|shes) gagging|(?:cant|cannot) (?:make a sound|cough|cry)',
     inOrder('stuck|lodged|caught', 'throat|airway|windpipe'),
+    inOrder('formula|milk|food|feeds?|vomit', '(?:out of|from|in|into|down) (?:the|his|her) (?:trach|lungs?|airway)'),
   ],
   allergicReaction: [
     'anaphyla\\w+',
@@ -106,7 +113,8 @@ export const ENGLISH_EMERGENCIES = {
       'took|got',
       `${oneOf(MEDICINE)} by (?:mistake|accident)|(?:sisters?|brothers?|my|someone elses) ${oneOf(MEDICINE)}(?! list)`,
     ),
-    inOrder(inOrder('gave|given|took', MEDICINE), 'twice(?! (?:a|per|daily))', 2),
+    // No list holds every medicine's name, so whatever was given twice counts.
+    inOrder('gave|given|took|dosed', '(?:twice|(?:two|2) times)(?! (?:a|per|daily)\\b)|(?:an extra|a second) dose', 5),
     inOrder('accident\\w*|mistakenly', 'gave|took|doubled|swallowed', 1),
     inOrder('doubled', 'dose|meds?'),
     'swallowed (?:a|an|some|something)',
@@ -120,7 +128,9 @@ export const ENGLISH_EMERGENCIES = {
     ),
     `${oneOf(DEVICE)}s? out`,
     inOrder('pulled|ripped|yanked|tore|cut|bit through|coughed (?:out|up)', DEVICE),
-    inOrder('vent|ventilator|bipap|concentrator', 'alarm\\w*|shut (?:off|down)|died|no power|lost power', 4),
+    inOrder(MACHINE, 'alarm\\w*|shut (?:off|down)|died', 4),
+    near(MACHINE, '(?:no|lost) power|power (?:is |went |just went )?out', 8),
+    inOrder(inOrder(MACHINE, 'battery'), 'die|low|empty|running out|\\d+ min\\w*', 4),
     inOrder('blocked|plugged|clogged|dislodged|broken', DEVICE, 1),
     inOrder(inOrder(NOT, DEVICE), 'back in', 1),
     near('shunt', 'vomiting|throwing up|headache|sleepy|drowsy|swollen|bulging', 8),

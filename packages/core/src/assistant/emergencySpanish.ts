@@ -15,10 +15,16 @@ export const SPANISH_EMERGENCIES: Record<keyof typeof ENGLISH_EMERGENCIES, strin
     inOrder(FAILING, 'respira|respirar|respirando|resp[ia]ra', 2),
     inOrder('respira|respirando', 'mal|rapido|raro|dificultad|lento|poco', 2),
     'falta (?:el |de )?aire|sin aire|asfixi\\w+|ahog\\w+|aog\\w+|jadea\\w*|paro respiratorio',
+    near('costillas|pecho|cuello', 'hunden?|hundiendo|sumen?|no se mueve'),
+    inOrder('boca abajo|flotando|encontre|saque', 'piscina|alberca|tina|banera|agua'),
     inOrder('oxigeno|saturacion|satura\\w*', 'baj\\w+|cayendo|cayo|[3-8]\\d', 4),
   ],
   heart: ['(?:sin|no tiene|no siento|no le siento)(?: el)? pulso|paro cardiaco|infarto|rcp|dolor (?:de|en el) pecho'],
-  colour: [near('labios|cara|piel|boca|dedos|unas', BAD_COLOUR), inOrder('puso|pone|poniendo|esta|ve', BAD_COLOUR, 1)],
+  colour: [
+    near('labios|cara|piel|boca|dedos|unas', BAD_COLOUR),
+    near('manchas|puntos|ronchas', 'morad\\w+'),
+    inOrder('puso|pone|poniendo|esta|ve', BAD_COLOUR, 1),
+  ],
   seizure: [
     'con[vb]ul[sc]\\w+|(?:ataque|crisis) (?:epileptic[oa]|de epilepsia)|ojos en blanco|espuma por la boca',
     inOrder('dio|dando|tiene|teniendo', 'un ataque|una crisis', 0),
@@ -27,7 +33,7 @@ export const SPANISH_EMERGENCIES: Record<keyof typeof ENGLISH_EMERGENCIES, strin
   ],
   consciousness: [
     'inconsciente|desmay\\w+|desvanecio|perdio (?:el conocimiento|la cons?ciencia)|flacid[oa]|aguadit[oa]',
-    inOrder('no', 'responde|reacciona|despierta|respondiendo|reaccionando|despertar\\w*|se mueve', 2),
+    inOrder('no', 'responde|reacciona|despierta|respondiendo|reaccionando|despertar\\w*|se mueve|abre los ojos', 2),
   ],
   choking: ['atragant\\w+|atorand\\w+|se atoro', inOrder('atorad[oa]|atascad[oa]', 'garganta')],
   allergicReaction: [
@@ -44,9 +50,17 @@ export const SPANISH_EMERGENCIES: Record<keyof typeof ENGLISH_EMERGENCIES, strin
   poisoning: [
     'sobredosis|en[vb]enen\\w+|intoxic\\w+|se trago|doble dosis|dosis doble',
     inOrder('tomo|bebio|comio|trago', HAZARD, 3),
-    inOrder('di|dimos|dieron|dio|tomo', 'demasiad\\w+|de mas|el doble|equivocad[oa]|por (?:error|accidente)', 3),
+    inOrder(
+      'di|dimos|dieron|dio|tomo',
+      'demasiad\\w+|de mas|el doble|dos veces(?! (?:al|por)\\b)|equivocad[oa]|por (?:error|accidente)',
+      3,
+    ),
   ],
-  device: [near(DEVICE, DEVICE_FAILURE, 3)],
+  device: [
+    near(DEVICE, DEVICE_FAILURE, 3),
+    near('ventilador|respirador|concentrador', 'se fue la luz|sin (?:luz|bateria)', 8),
+    inOrder('leche|formula|comida', 'por la (?:traque\\w*|canula)'),
+  ],
   otherCrisis: [
     inOrder('azucar|glucosa', 'muy baj[oa]'),
     inOrder('fiebre', '10[4-9]|4[0-3]', 2),
