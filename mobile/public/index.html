@@ -63,6 +63,11 @@
         z-index: 0;
         content-visibility: hidden;
       }
+      @supports not (content-visibility: hidden) {
+        .layer[aria-hidden='true'] {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 const LARGEST_BATCH = 128;
+/** A batch on a connection that has gone silent holds up the next for no longer than this. */
+const LONGEST_WAIT_MS = 250;
 
 /** Does one job for many callers at once. Its answers are in the order of its questions. */
 export type BatchJob<Context, Question, Answer> = (context: Context, questions: Question[]) => Promise<Answer[]>;
@@ -28,7 +30,10 @@ export function batched<Context extends object, Question, Answer>(
     });
     const batch = { questions, answers };
     gathering.set(context, batch);
-    lastEnded.set(context, answers.then(nothing, nothing));
+    lastEnded.set(
+      context,
+      Promise.race([answers.then(nothing, nothing), setTimeout(LONGEST_WAIT_MS, null, { ref: false })]),
+    );
     return batch;
   }
 

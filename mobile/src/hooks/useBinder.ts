@@ -1,7 +1,13 @@
 import { EMERGENCY_KINDS, type BinderRecord, type Kind } from '@care-binder/core/records';
 import type { RecordList, RecordQuery, Snapshot } from '@care-binder/core/store';
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { binder } from '@/db';
 
@@ -25,22 +31,18 @@ export function useBinderQuery<Answer>(
   });
 }
 
-/** The data is null when there is no such record, or no id. */
-export function useRecord<K extends Kind>(kind: K, id: string | undefined): UseQueryResult<BinderRecord<K> | null> {
-  return useQuery({
-    queryKey: ['record', kind, id],
-    queryFn: () => (id ? binder.get(kind, id) : null),
-    meta: { kinds: [kind] },
-    initialData: id ? undefined : null,
-  });
+function recordQuery<K extends Kind>(kind: K, id: string | undefined): UseQueryOptions<BinderRecord<K> | null> {
+  return { queryKey: ['record', kind, id], queryFn: () => (id ? binder.get(kind, id) : null), meta: { kinds: [kind] } };
 }
 
-/** Lets a record's page start from the copy that was tapped. The page still reads the record afresh. */
+/** The data is null when there is no such record, or no id. */
+export function useRecord<K extends Kind>(kind: K, id: string | undefined): UseQueryResult<BinderRecord<K> | null> {
+  return useQuery({ ...recordQuery(kind, id), initialData: id ? undefined : null });
+}
+
+/** Lets a record's page start from the copy that was tapped, while the record is read afresh. */
 export function handOn(record: BinderRecord): void {
-  const queryKey = ['record', record.kind, record.id];
-  if (queryClient.getQueryState(queryKey)) return;
-  queryClient.setQueryData(queryKey, record);
-  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  void queryClient.prefetchQuery({ ...recordQuery(record.kind, record.id), initialData: record, staleTime: 0 });
 }
 
 export function useRecords<K extends Kind>(
@@ -90,6 +92,15 @@ export function usePagedRecords<K extends Kind>(profileId: string, kind: K, quer
   });
   const records = useMemo(() => data?.pages.flatMap((page) => page.records) ?? [], [data]);
   const unreadable = data?.pages.reduce((sum, page) => sum + page.unreadable, 0) ?? 0;
+
+  // A list asks only once on reaching its end, so a request made during a refetch is kept until that ends.
+  const isOwed = useRef(false);
+  const loadMore = useCallback(() => {
+    isOwed.current = isFetching;
+    if (hasNextPage && !isFetching) void fetchNextPage();
+  }, [hasNextPage, isFetching, fetchNextPage]);
+  useEffect(() => void (isOwed.current && loadMore()), [loadMore]);
+
   return {
     records,
     unreadable,
@@ -97,6 +108,6 @@ export function usePagedRecords<K extends Kind>(profileId: string, kind: K, quer
     isPending,
     isError,
     refetch,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    loadMore,
   };
 }

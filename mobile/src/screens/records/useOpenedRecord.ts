@@ -11,6 +11,6 @@ export function useOpenedRecord<K extends Kind>(
 ): { record?: BinderRecord<K>; query: UseQueryResult<BinderRecord<K> | null> } {
   const query = useRecord(kind, id);
   const [record, setRecord] = useState<BinderRecord<K>>();
-  if (!record && query.data && !query.isFetching) setRecord(query.data);
+  if (!record && query.isSuccess && query.data && !query.isFetching) setRecord(query.data);
   return { record, query };
 }
