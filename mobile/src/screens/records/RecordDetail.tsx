@@ -6,9 +6,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card, Group } from '@/components/Card';
 import { Fact } from '@/components/Fact';
+import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useRecords } from '@/hooks/useBinder';
+import { useRecord, useRecords } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { deleteWithUndo } from '@/hooks/writes';
 import { viewsOf } from '@/navigation/areas';
@@ -32,6 +33,7 @@ export function RecordDetail({
   children,
 }: RecordDetailProps): ReactElement {
   const { edit } = useRecordLinks();
+  const query = useRecord(record.kind, record.id);
   const conflicts = useRecords(record.profileId, 'conflict', { facet: record.id });
   return (
     <Screen
@@ -43,6 +45,7 @@ export function RecordDetail({
         </ProfileHeader>
       }
     >
+      {query.isError && <ReadState query={query} />}
       <Group>
         {conflicts.data?.records.map((conflict) => (
           <ConflictRow key={conflict.id} conflict={conflict} />

@@ -12,8 +12,7 @@ import { RecordDetail } from './RecordDetail';
 export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const { kind, id } = route.params;
   const query = useRecord(kind, id);
-  // After a failed read the last answer may be out of date, so it is not shown.
-  const record = query.isError ? undefined : query.data;
+  const record = query.data;
   const isFocused = useIsFocused();
   const leave = useLeave();
   const wasShown = useRef(false);
