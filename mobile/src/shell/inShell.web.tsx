@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import { onBinderChange } from '@/db';
+import { afterFirstScreen } from '@/stores/firstScreen';
 
 import { keepForOffline } from './releases.web';
 import { InsecurePage, ParkedPage, WaitingPage } from './ShellPages.web';
@@ -17,7 +18,7 @@ export function inShell(App: ComponentType): ComponentType {
   // installing fetches the whole release, which must not hold up the first screen.
   setTimeout(keepForOffline, INSTALL_DELAY_MS);
 
-  setTimeout(warmUp, INSTALL_DELAY_MS);
+  afterFirstScreen(warmUp);
 
   // Asked once there is something to lose, since Firefox puts the question to the person.
   const stop = onBinderChange(() => {

@@ -1,10 +1,8 @@
+import { afterFirstScreen } from '@/stores/firstScreen';
 import { resumeSession, useSession } from '@/stores/session';
 
 import { onSynced } from './engine';
 import { scheduleSync } from './schedule';
-
-/** Long enough for a slow phone to paint its first screen before the network code loads. */
-const LAUNCH_PAUSE_MS = 750;
 
 /**
  * Keeps syncing for as long as the device holds a binder. That includes an expired session, so that a lost phone
@@ -21,13 +19,13 @@ export function startSync(): () => void {
     }
   };
   let stopFollowing: (() => void) | undefined;
-  const pause = setTimeout(() => {
+  const callOff = afterFirstScreen(() => {
     stopFollowing = useSession.subscribe(follow);
     follow();
-  }, LAUNCH_PAUSE_MS);
+  });
   const stopResuming = onSynced(resumeSession);
   return () => {
-    clearTimeout(pause);
+    callOff();
     stopFollowing?.();
     stopResuming();
     stop?.();
