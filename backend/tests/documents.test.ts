@@ -2,7 +2,7 @@ import { LIMITS } from '@care-binder/core/records';
 import { expect, test } from 'vitest';
 
 import { DAY, HOUR } from '../src/utils/time';
-import { document, edited, pdf, uploadForm } from './support/records';
+import { document, edited, pdf, profile, uploadForm } from './support/records';
 import { openScene, outcome } from './support/scene';
 
 const scene = await openScene();
@@ -60,6 +60,26 @@ test('an account at its limit of files is refused', async () => {
   const more = document(sam, bytes);
   await account.sync({ changes: [more] });
   expect(await outcome(scene.upload(account, more.id, bytes))).toBe('403 file_limit');
+});
+
+test('uploads at once cannot pass the limit together, and a deleted profile makes room', async () => {
+  const { account, sam, labs, bytes } = await scene.family();
+  const roomForThree = LIMITS.accountFileBytes - 4 * bytes.length;
+  await scene.services.db.script(`INSERT INTO files SELECT user_id, gen_random_uuid(), profile_id, gen_random_uuid(),
+    mime_type, (${roomForThree} + part) / 20, sha256 FROM files, generate_series(0, 19) part`);
+  const more = Array.from({ length: 6 }, () => document(sam, bytes));
+  await account.sync({ changes: more });
+  const outcomes = await Promise.all(more.map(({ id }) => outcome(scene.upload(account, id, bytes))));
+  expect(outcomes.sort()).toEqual([...Array(3).fill('200'), ...Array(3).fill('403 file_limit')]);
+  expect(await outcome(scene.upload(account, labs.id, bytes))).toBe('200');
+
+  const alex = profile();
+  const letter = document(alex, bytes);
+  await account.subscribe();
+  await account.sync({ changes: [alex, letter] });
+  expect(await outcome(scene.upload(account, letter.id, bytes))).toBe('403 file_limit');
+  await account.sync({ changes: [edited(sam, null)] });
+  expect(await outcome(scene.upload(account, letter.id, bytes))).toBe('200');
 });
 
 test("a deleted document's file is unreadable at once, returns with an undo, and goes after 30 days", async () => {

@@ -5,6 +5,7 @@ import { createBackground, type Background } from '../utils/background';
 import { createTurns, type Turns } from '../utils/turns';
 import { createMailer, type Mailer } from './mail';
 import { createPasswords, type Passwords } from './passwords';
+import type { FileTotals } from './quota';
 import { loadSecret } from './secret';
 import { openFileStore, type FileStore } from './storage';
 import { createTokens, type Tokens } from './tokens';
@@ -16,6 +17,7 @@ export interface Services {
   log: Log;
   now(): Date;
   files: FileStore;
+  fileTotals: FileTotals;
   mailer: Mailer;
   passwords: Passwords;
   tokens: Tokens;
@@ -31,6 +33,7 @@ export async function createServices(given: Given): Promise<Services> {
   return {
     now: () => new Date(),
     files: await openFileStore(config),
+    fileTotals: new Map(),
     mailer: createMailer(config),
     passwords: createPasswords(),
     tokens: createTokens(await loadSecret(config)),

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { SyncRecord } from '@care-binder/core/api';
 import { documentTypeOf } from '@care-binder/core/files';
-import { LIMITS, type StoredFile } from '@care-binder/core/records';
+import type { StoredFile } from '@care-binder/core/records';
 
 import type { Services } from '.';
 import { Refusal } from '../errors';
 import { HOUR, later } from '../utils/time';
 import { removeLooseFiles } from './files';
+import { requireQuota } from './quota';
 import type { LocalFile } from './storage';
 import { withIncomingFile } from './storage/incoming';
 import { readAccount, untilCommitted, type Account } from './sync/account';
@@ -25,11 +26,6 @@ function requireMatch({ data, file }: SyncRecord, { sizeBytes, sha256 }: StoredF
   if (expected.sizeBytes !== sizeBytes || (expected.sha256 ?? sha256) !== sha256) throw new Refusal('file_mismatch');
 }
 
-async function requireQuota({ db }: Services, userId: string, sizeBytes: number): Promise<void> {
-  const { _sum } = await db.prisma.file.aggregate({ where: { userId }, _sum: { sizeBytes: true } });
-  if ((_sum.sizeBytes ?? 0) + sizeBytes > LIMITS.accountFileBytes) throw new Refusal('file_limit');
-}
-
 /** Gives stored bytes to their document. False if another upload got there first. */
 async function attach(
   services: Services,
@@ -44,8 +40,8 @@ async function attach(
     const document = liveDocument(account, id);
     requireMatch(document, file);
     if (document.file) return false;
-    await requireQuota(services, userId, file.sizeBytes);
-    await commit(services, account, { records: [{ ...document, file }] }, async (sql) => {
+    const bytes = await requireQuota(services, account, file.sizeBytes);
+    const { mark } = await commit(services, account, { records: [{ ...document, file }] }, async (sql) => {
       const owned = await sql.query(
         `WITH loose AS (DELETE FROM loose_files WHERE storage_key = $4 AND kept_until IS NOT NULL RETURNING storage_key)
          INSERT INTO files (user_id, document_id, profile_id, storage_key, mime_type, size_bytes, sha256)
@@ -55,6 +51,7 @@ async function attach(
       // The upload took so long that the clean-up has claimed its bytes.
       if (owned.length === 0) throw new Refusal('unavailable');
     });
+    services.fileTotals.set(userId, { mark, bytes });
     return true;
   });
 }
@@ -91,8 +88,9 @@ export async function storeUpload(
   id: string,
   source: AsyncIterable<Uint8Array>,
 ): Promise<StoredFile> {
-  const document = liveDocument(await readAccount(services, userId, [id]), id);
-  if (!document.file) await requireQuota(services, userId, document.data.sizeBytes as number);
+  const account = await readAccount(services, userId, [id]);
+  const document = liveDocument(account, id);
+  if (!document.file) await requireQuota(services, account, document.data.sizeBytes as number);
 
   return withIncomingFile(services.config, source, async ({ firstBytes, path, sizeBytes, sha256 }) => {
     const mimeType = await documentTypeOf(firstBytes);
