@@ -40,6 +40,8 @@ async function makePicture(id: string, name: string, size: Redrawing): Promise<D
     return picture;
   }
   discard(picture);
+  // The file may have been wiped while this was drawn.
+  if (!(await fileStore.get(id))) await fileStore.remove([name]);
   return fileStore.get(name);
 }
 
