@@ -1,15 +1,12 @@
 import type { Readable } from 'node:stream';
 
-import type { DocumentType } from '@care-binder/core/files';
+import { DELETED_FILE_KEPT_MS, type DocumentType } from '@care-binder/core/files';
 
 import type { Services } from '.';
 import { Refusal } from '../errors';
-import { DAY, later } from '../utils/time';
+import { later } from '../utils/time';
 import { readAccount, untilCommitted } from './sync/account';
 import { commit } from './sync/commit';
-
-/** How long an undo or a conflict can still bring a deleted document's file back. */
-const KEPT_AFTER_DELETE = 30 * DAY;
 
 export interface OpenFile {
   content: Readable;
@@ -42,7 +39,7 @@ export async function removeLooseFiles({ db, files, now }: Services, userId?: st
 /** Takes `file` off documents that were deleted long enough ago, which frees their bytes. */
 export async function expireDeletedFiles(services: Services): Promise<void> {
   const { prisma } = services.db;
-  const expired = { deletedAt: { lte: later(services.now(), -KEPT_AFTER_DELETE) } };
+  const expired = { deletedAt: { lte: later(services.now(), -DELETED_FILE_KEPT_MS) } };
   for (const { userId, documentId } of await prisma.file.findMany({ where: expired })) {
     await untilCommitted(services, userId, async () => {
       const account = await readAccount(services, userId, [documentId]);

@@ -1,9 +1,7 @@
 import type { FileEntry } from '../store';
 
-/** How long an undo or a conflict can bring a deleted document back. */
-const DELETED_FILE_DAYS = 30;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+/** How long an undo or a conflict can bring a deleted document back, and so how long devices and servers keep its file. */
+export const DELETED_FILE_KEPT_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** What a device knows about a file whose bytes it holds. */
 export interface HeldFile {
@@ -33,5 +31,5 @@ export function isUnsent({ document, deletedAt, gone }: FileEntry<HeldFile>): bo
 
 /** Nothing can bring its document back. */
 export function isAbandoned({ deletedAt, gone }: FileEntry<HeldFile>, now: number): boolean {
-  return gone || (deletedAt !== null && now - Date.parse(deletedAt) > DELETED_FILE_DAYS * DAY_MS);
+  return gone || (deletedAt !== null && now - Date.parse(deletedAt) > DELETED_FILE_KEPT_MS);
 }
