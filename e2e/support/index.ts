@@ -5,7 +5,7 @@ import { Device } from './device';
 import { Server, type Settings } from './server';
 
 export { expectAccessible } from './accessibility';
-export { Account, Device, expect, Server };
+export { Account, expect, Server };
 
 interface Fixtures {
   /** `test.use({ serverSettings })` gives each test a server of its own with them. */

@@ -34,7 +34,7 @@ const SECTIONS = {
 const SECTION_KINDS = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
 
 /** Follows an address without the cost of a launch. */
-export function jumpTo(page: Page, path: string): Promise<void> {
+function jumpTo(page: Page, path: string): Promise<void> {
   return page.evaluate((address) => {
     history.pushState(null, '', address);
     dispatchEvent(new PopStateEvent('popstate'));
@@ -109,7 +109,7 @@ export async function tourEmptyBinder(device: Device, account: Account, look: Lo
 }
 
 /** The id of the first record of a kind that holds some words. */
-export function idIn({ records }: InventedFamily, kind: Kind, words = ''): string {
+function idIn({ records }: InventedFamily, kind: Kind, words = ''): string {
   return records.find((record) => record.kind === kind && JSON.stringify(record.data).includes(words))!.id;
 }
 
