@@ -1,8 +1,9 @@
 import { fold } from '../text';
-import type { Field, FieldType } from './fields';
-import { definitionOf, type Kind, type RecordData } from './registry';
+import type { FieldType } from './fields';
+import { definitionOf, fieldNamesByKind, type Kind, type RecordData } from './registry';
 
 const SEARCHED_TYPES: ReadonlySet<FieldType> = new Set(['line', 'paragraph', 'tags', 'phone']);
+const SEARCHED_FIELDS = fieldNamesByKind(({ type }, name) => SEARCHED_TYPES.has(type) && name !== 'timeZone');
 const SORT_KEY_LENGTH = 80;
 
 /** The columns that a device derives from a record, for lists and search. */
@@ -15,10 +16,9 @@ export interface RecordIndex {
 /** What people typed into a record, field by field, as search sees it before folding. */
 export function searchableValues<K extends Kind>(kind: K, data: RecordData<K>): { field: string; text: string }[] {
   const values: { field: string; text: string }[] = [];
-  for (const [field, { type }] of Object.entries<Field>(definitionOf(kind).fields)) {
+  for (const field of SEARCHED_FIELDS.get(kind)!) {
     const value = (data as Record<string, string | string[] | undefined>)[field];
-    if (value && SEARCHED_TYPES.has(type) && field !== 'timeZone')
-      values.push({ field, text: Array.isArray(value) ? value.join(', ') : value });
+    if (value) values.push({ field, text: Array.isArray(value) ? value.join(', ') : value });
   }
   return values;
 }

@@ -1,4 +1,5 @@
 import type { KindDefinition } from './defineKind';
+import type { Field } from './fields';
 import { allergy } from './kinds/allergy';
 import { assistantMessage } from './kinds/assistantMessage';
 import { carePlan } from './kinds/carePlan';
@@ -62,3 +63,10 @@ export const EMERGENCY_KINDS = [
   'insurance',
   'conflict',
 ] as const satisfies readonly Kind[];
+
+/** The names of each kind's fields that pass a test. */
+export function fieldNamesByKind(passes: (field: Field, name: string) => boolean): Map<Kind, string[]> {
+  const namesIn = (kind: Kind): string[] =>
+    Object.entries<Field>(definitionOf(kind).fields).flatMap(([name, field]) => (passes(field, name) ? name : []));
+  return new Map(KINDS.map((kind) => [kind, namesIn(kind)]));
+}

@@ -1,6 +1,7 @@
 import { jsonOf } from '../api/errors';
 import type { SyncRecord, SyncRequest } from '../api/sync';
 import type { Reading } from './database';
+import { LIMIT } from './sql';
 
 /** A place in the order of sending. */
 export interface Position {
@@ -38,12 +39,12 @@ const NOT_WAITING_ON_PROFILE = `NOT (refusal = 'profile_missing'
 
 async function waitingRows({ sql }: Reading, { maxRecords, retriedUpTo }: BatchQuery): Promise<WaitingRow[]> {
   return sql.all<WaitingRow>(
-    `SELECT * FROM (${WAITING} WHERE (refusal IS NOT NULL) = 0 ORDER BY rank, turn LIMIT ?1)
+    `SELECT * FROM (${WAITING} WHERE (refusal IS NOT NULL) = 0 ORDER BY rank, turn ${LIMIT})
      UNION ALL
-     SELECT * FROM (${WAITING} WHERE (refusal IS NOT NULL) = 1 AND (rank, turn) > (?2, ?3) AND ${NOT_WAITING_ON_PROFILE}
-       ORDER BY rank, turn LIMIT ?1)
-     LIMIT ?1`,
-    [maxRecords, retriedUpTo.rank, retriedUpTo.turn],
+     SELECT * FROM (${WAITING} WHERE (refusal IS NOT NULL) = 1 AND (rank, turn) > (?, ?) AND ${NOT_WAITING_ON_PROFILE}
+       ORDER BY rank, turn ${LIMIT})
+     ${LIMIT}`,
+    [maxRecords, retriedUpTo.rank, retriedUpTo.turn, maxRecords, maxRecords],
   );
 }
 

@@ -1,14 +1,7 @@
-import { definitionOf, KINDS, type Field, type Kind } from '../records';
+import { fieldNamesByKind, type Kind } from '../records';
 import { flag, link } from '../records/fields';
 
-const MARKED_FIELDS = new Map(
-  KINDS.map((kind) => [
-    kind,
-    Object.entries<Field>(definitionOf(kind).fields).flatMap(([name, field]) =>
-      field === link || field === flag ? name : [],
-    ),
-  ]),
-);
+const MARKED_FIELDS = fieldNamesByKind((field) => field === link || field === flag);
 
 /** The links and ticked flags among some fields. They are indexed, so finding a visit's documents parses no JSON. */
 export function marksOf(kind: Kind, fields: Record<string, unknown>): string[] {

@@ -2,7 +2,7 @@ import type { Instant } from '../dates';
 import { isKnownKind, titleOf } from '../records';
 import type { Transaction } from './database';
 import { emptyProfile, parseBodies, readRecord, saveRecords } from './rows';
-import type { SqlConnection } from './sql';
+import { LIMIT, type SqlConnection } from './sql';
 
 /** A change that the server does not hold yet. */
 export interface PendingRecord {
@@ -30,7 +30,7 @@ function titleIn(kind: string, body: string | null): string | null {
 
 async function listOutbox(sql: SqlConnection, clauses: string, limit: number): Promise<PendingRecord[]> {
   const rows = await sql.all<PendingRow>(
-    `SELECT body, base, refusal FROM outbox CROSS JOIN records USING (id) ${clauses} LIMIT ?`,
+    `SELECT body, base, refusal FROM outbox CROSS JOIN records USING (id) ${clauses} ${LIMIT}`,
     [limit],
   );
   return rows.flatMap((row) =>

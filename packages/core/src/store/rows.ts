@@ -42,18 +42,14 @@ export async function loadRecords(sql: SqlConnection, ids: readonly string[]): P
 /** One statement for any number of records: each call crosses to a worker or to native code. */
 export async function saveRecords(transaction: Transaction, records: readonly SyncRecord[]): Promise<void> {
   if (records.length === 0) return;
-  const rows = records.map((record) => [
-    record.id,
-    record.kind,
-    record.profileId,
-    ...columnsOf(record),
-    JSON.stringify(record),
-  ]);
+  const rows = records.map((record) => [record.id, record.kind, record.profileId, ...columnsOf(record), record]);
+  // Read straight from json_each, a row would be written out as text again for each of its columns.
   await transaction.sql.all(
-    `INSERT INTO records (id, kind, profile_id, state, sort_key, facet, marks, search_text, body)
+    `WITH sent AS MATERIALIZED (SELECT value FROM json_each(?))
+     INSERT INTO records (id, kind, profile_id, state, sort_key, facet, marks, search_text, body)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7,
-       value ->> 8
-     FROM json_each(?) WHERE true
+       value -> 8
+     FROM sent WHERE true
      ON CONFLICT (id) DO UPDATE SET (kind, profile_id, state, sort_key, facet, marks, search_text, body) =
        (excluded.kind, excluded.profile_id, excluded.state, excluded.sort_key, excluded.facet, excluded.marks,
         excluded.search_text, excluded.body)`,

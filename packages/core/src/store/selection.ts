@@ -3,7 +3,7 @@ import { searchWords } from '../text';
 import type { RecordQuery } from './binder';
 import { marksOf } from './marks';
 import { STATE } from './rows';
-import type { SqlValue } from './sql';
+import { LIMIT, type SqlValue } from './sql';
 
 /** A piece of SQL with the values of its question marks. What people type only ever goes into the values. */
 export interface Fragment {
@@ -75,7 +75,7 @@ export function page<K extends Kind>(profileId: string | null, kind: K, query: R
   const { text, values } = matching(profileId, kind, query);
   const direction = !definitionOf(kind).newestFirst === !query.reversed ? 'ASC' : 'DESC';
   return fragment(
-    `SELECT * FROM (SELECT kind, body ${text} ORDER BY sort_key ${direction}, id ${direction} LIMIT ? OFFSET ?)`,
+    `SELECT * FROM (SELECT kind, body ${text} ORDER BY sort_key ${direction}, id ${direction} ${LIMIT} OFFSET ?)`,
     ...values,
     query.limit ?? -1,
     query.offset ?? 0,

@@ -8,5 +8,8 @@ export interface SqlConnection {
   all<Row>(statement: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
 }
 
+/** A bare `LIMIT ?` makes SQLite compile its statement again on every run. */
+export const LIMIT = 'LIMIT +?';
+
 /** Follows `IN`, and takes a JSON array as its one parameter, so that lists of any length share a statement. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';

@@ -7,6 +7,12 @@ test('case, accents, curly quotes and spacing do not matter', () => {
   expect(fold('  José  O’Brien\nSTRAßE Глюкоза ')).toBe("jose o'brien strasse глюкоза");
 });
 
+test('plain text folds alike with and without an accent beside it', () => {
+  const plain = fc.string({ unit: fc.constantFrom(...'aZ9 ~^`"\t\u007f') });
+  const foldsAlike = fc.property(plain, (text) => void expect(fold(text)).toBe(fold(`${text}\u0301`)));
+  fc.assert(foldsAlike, { seed: 1 });
+});
+
 test.each([
   ['Dr José Ruiz', 'jose', 'José'],
   ['Dr Jose\u0301 Ruiz', 'jose', 'Jose\u0301'],
