@@ -1,10 +1,10 @@
 import { choiceLabel, fieldLabel } from '@care-binder/core/format';
-import { definitionOf, type Field, type FieldName, type Kind } from '@care-binder/core/records';
+import { definitionOf, typedBefore, type Field, type FieldName, type Kind } from '@care-binder/core/records';
 import { fold } from '@care-binder/core/text';
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
 
-import { binder } from '@/db';
-import { useBinderQuery } from '@/hooks/useBinder';
+import { recentQuery } from '@/hooks/useBinder';
 
 import { ChoiceField } from './ChoiceField';
 import { DateField } from './DateField';
@@ -27,16 +27,9 @@ export interface RecordFieldProps<K extends Kind> extends Omit<Partial<TextField
 export function fieldsOf<K extends Kind>(kind: K): (props: RecordFieldProps<K>) => ReactElement {
   return function RecordField({ name, remember = false, timeZone, suggestions = [], ...overrides }) {
     const { type, optional, choices = [] }: Field = definitionOf(kind).fields[name];
-    const { data: typedBefore = [] } = useBinderQuery(
-      [kind],
-      ['typedBefore', kind, name],
-      () => binder.typedBefore(kind, name),
-      { enabled: remember },
-    );
-    const offered = [
-      ...typedBefore,
-      ...suggestions.filter((one) => !typedBefore.some((typed) => fold(typed) === fold(one))),
-    ];
+    const { data: recent } = useQuery(recentQuery(remember ? kind : null));
+    const typed = useMemo(() => typedBefore(recent ?? [], name), [recent, name]);
+    const offered = [...typed, ...suggestions.filter((one) => !typed.some((each) => fold(each) === fold(one)))];
     const props = { name, label: fieldLabel(kind, name), optional, ...overrides };
 
     switch (type) {

@@ -2,20 +2,26 @@ import { EMERGENCY_KINDS, type BinderRecord, type Kind } from '@care-binder/core
 import type { RecordList, RecordQuery, Snapshot } from '@care-binder/core/store';
 import {
   keepPreviousData,
-  useInfiniteQuery,
+  skipToken,
   useQuery,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { binder } from '@/db';
 
 import { queryClient } from './queryClient';
 
-const PAGE_SIZE = 20;
-
 /** Any read of the device's copy. It runs again when one of `kinds` changes; `key` holds everything that `read` depends on. */
+export function binderQuery<Answer>(
+  kinds: readonly Kind[] | 'all',
+  key: readonly unknown[],
+  read: () => Promise<Answer>,
+): UseQueryOptions<Answer> {
+  return { queryKey: key, queryFn: read, meta: { kinds } };
+}
+
+/** A `binderQuery` that only one component asks. */
 export function useBinderQuery<Answer>(
   kinds: readonly Kind[] | 'all',
   key: readonly unknown[],
@@ -23,16 +29,14 @@ export function useBinderQuery<Answer>(
   { keepPrevious = false, enabled = true } = {},
 ): UseQueryResult<Answer> {
   return useQuery({
-    queryKey: key,
-    queryFn: read,
-    meta: { kinds },
+    ...binderQuery(kinds, key, read),
     enabled,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
   });
 }
 
 function recordQuery<K extends Kind>(kind: K, id: string | undefined): UseQueryOptions<BinderRecord<K> | null> {
-  return { queryKey: ['record', kind, id], queryFn: () => (id ? binder.get(kind, id) : null), meta: { kinds: [kind] } };
+  return binderQuery([kind], ['record', kind, id], async () => (id ? binder.get(kind, id) : null));
 }
 
 /** The data is null when there is no such record, or no id. */
@@ -45,12 +49,27 @@ export function handOn(record: BinderRecord): void {
   void queryClient.prefetchQuery({ ...recordQuery(record.kind, record.id), initialData: record, staleTime: 0 });
 }
 
+export function recordsQuery<K extends Kind>(
+  profileId: string | null,
+  kind: K,
+  query?: RecordQuery<K>,
+): UseQueryOptions<RecordList<K>> {
+  return binderQuery([kind], ['list', profileId, kind, query], () => binder.list(profileId, kind, query));
+}
+
+/** What a form's fields draw suggestions from, in one read for all of them. With no kind it reads nothing. */
+export function recentQuery<K extends Kind>(kind: K | null): UseQueryOptions<BinderRecord<K>[]> {
+  return kind
+    ? binderQuery([kind], ['recent', kind], () => binder.recent(kind))
+    : { queryKey: ['recent'], queryFn: skipToken };
+}
+
 export function useRecords<K extends Kind>(
   profileId: string | null,
   kind: K,
   query?: RecordQuery<K>,
 ): UseQueryResult<RecordList<K>> {
-  return useBinderQuery([kind], ['list', profileId, kind, query], () => binder.list(profileId, kind, query));
+  return useQuery(recordsQuery(profileId, kind, query));
 }
 
 export function useSnapshot<K extends Kind>(
@@ -65,49 +84,4 @@ export type KeyFacts = Snapshot<(typeof EMERGENCY_KINDS)[number]>;
 /** What Emergency is made from. The profile list and the Binder draw on the same read, so each opens the next at once. */
 export function useKeyFacts(profileId: string | null): UseQueryResult<KeyFacts> {
   return useSnapshot(profileId, EMERGENCY_KINDS);
-}
-
-export interface PagedRecords<K extends Kind> extends RecordList<K> {
-  /** Changes once the answer to another filter is in. As a list's key, it starts that list from the top. */
-  listKey: string;
-  isPending: boolean;
-  isError: boolean;
-  refetch: () => unknown;
-  loadMore: () => void;
-}
-
-/** For long lists. While a new filter or search is read, the last answer stays on screen. */
-export function usePagedRecords<K extends Kind>(profileId: string, kind: K, query?: RecordQuery<K>): PagedRecords<K> {
-  const { data, isPending, isError, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['pages', profileId, kind, query],
-    queryFn: async ({ pageParam }) => ({
-      query,
-      ...(await binder.list(profileId, kind, { ...query, limit: PAGE_SIZE, offset: pageParam })),
-    }),
-    initialPageParam: 0,
-    getNextPageParam: ({ records, unreadable }, _pages, offset) =>
-      records.length + unreadable < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
-    placeholderData: keepPreviousData,
-    meta: { kinds: [kind] },
-  });
-  const records = useMemo(() => data?.pages.flatMap((page) => page.records) ?? [], [data]);
-  const unreadable = data?.pages.reduce((sum, page) => sum + page.unreadable, 0) ?? 0;
-
-  // A list asks only once on reaching its end, so a request made during a refetch is kept until that ends.
-  const isOwed = useRef(false);
-  const loadMore = useCallback(() => {
-    isOwed.current = isFetching;
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  }, [hasNextPage, isFetching, fetchNextPage]);
-  useEffect(() => void (isOwed.current && loadMore()), [loadMore]);
-
-  return {
-    records,
-    unreadable,
-    listKey: JSON.stringify(data?.pages[0]?.query ?? query),
-    isPending,
-    isError,
-    refetch,
-    loadMore,
-  };
 }

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@care-binder/core/dates';
 import type { BinderRecord, Kind } from '@care-binder/core/records';
 import type { ComponentType } from 'react';
 
@@ -39,4 +40,6 @@ export interface Area<Params = object> {
   tabs?: { [Name in TabName]?: Later<ProfileProps> };
   /** Shown on the Binder's first screen, above the sections. Each renders nothing when it has nothing to say. */
   binderCards?: Later<ProfileProps>[];
+  /** Reads what its screens open with while the Binder is looked at, so that a tap draws them at once. */
+  readAhead?: (profileId: string, today: CalendarDate) => Promise<unknown>;
 }

@@ -7,6 +7,7 @@ import { ScanScreen } from './adding/ScanScreen';
 import { DocumentForm } from './DocumentForm';
 import { FailedUploadsCard } from './FailedUploadsCard';
 import { DocumentsTab } from './list/DocumentsTab';
+import { readDocumentsAhead } from './list/useDocuments';
 import { DocumentScreen } from './viewing/DocumentScreen';
 
 export interface AddingParams {
@@ -28,4 +29,5 @@ export const documentsArea: Area<DocumentsParams> = {
   tabs: { Documents: () => DocumentsTab },
   kinds: { document: { detail: () => DocumentScreen, form: () => DocumentForm } },
   binderCards: [() => FailedUploadsCard],
+  readAhead: (profileId) => readDocumentsAhead(profileId),
 };

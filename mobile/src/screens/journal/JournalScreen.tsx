@@ -15,7 +15,7 @@ import { ReadState } from '@/components/ReadState';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { kindIcons } from '@/constants/kindIcons';
-import { usePagedRecords } from '@/hooks/useBinder';
+import { usePagedRecords } from '@/hooks/usePagedRecords';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ProfileProps } from '@/navigation/area';
 import { useToday } from '@/stores/clock';

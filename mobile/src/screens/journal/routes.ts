@@ -1,3 +1,5 @@
+import { queryClient } from '@/hooks/queryClient';
+import { pagesQuery } from '@/hooks/usePagedRecords';
 import type { Area } from '@/navigation/area';
 
 import { JournalEntryForm } from './JournalEntryForm';
@@ -12,4 +14,5 @@ export const journalArea: Area<JournalParams> = {
   routes: { Trends: { path: 'profiles/:profileId/trends', screen: () => TrendsScreen } },
   tabs: { Journal: () => JournalScreen },
   kinds: { journalEntry: { form: () => JournalEntryForm } },
+  readAhead: (profileId) => queryClient.prefetchInfiniteQuery(pagesQuery(profileId, 'journalEntry', {})),
 };

@@ -1,3 +1,5 @@
+import { queryClient } from '@/hooks/queryClient';
+import { recentQuery } from '@/hooks/useBinder';
 import type { Area } from '@/navigation/area';
 
 import { ChangeDoseScreen } from './ChangeDoseScreen';
@@ -19,4 +21,5 @@ export const medicationsArea: Area<MedicationsParams> = {
   kinds: {
     medication: { section: () => MedicationsScreen, detail: () => MedicationDetail, form: () => MedicationForm },
   },
+  readAhead: () => queryClient.prefetchQuery(recentQuery('medication')),
 };

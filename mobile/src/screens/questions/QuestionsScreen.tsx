@@ -15,7 +15,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { kindIcons } from '@/constants/kindIcons';
 import { space } from '@/constants/theme';
-import { usePagedRecords } from '@/hooks/useBinder';
+import { usePagedRecords } from '@/hooks/usePagedRecords';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ProfileProps } from '@/navigation/area';
 import { View } from '@/platform/primitives';

@@ -1,7 +1,7 @@
 import { choiceLabel, fieldLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { VISIT_TYPES } from '@care-binder/core/records';
-import { providersOf, type Provider, type VisitType } from '@care-binder/core/visits';
+import { providersOf, type Provider } from '@care-binder/core/visits';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -16,13 +16,7 @@ import { Inline, Stack } from '@/components/Stack';
 import { binder } from '@/db';
 import { useBinderQuery } from '@/hooks/useBinder';
 
-export interface VisitFilter {
-  search: string;
-  facet?: VisitType;
-  provider?: Provider;
-}
-
-export const NO_FILTER: VisitFilter = { search: '' };
+import type { VisitFilter } from './queries';
 
 interface VisitFiltersProps {
   profileId: string;

@@ -1,7 +1,8 @@
 import { kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { searchWords } from '@care-binder/core/text';
-import { groupVisits, readHistory } from '@care-binder/core/visits';
+import { groupVisits } from '@care-binder/core/visits';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -10,8 +11,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/List';
 import { ReadState } from '@/components/ReadState';
 import { Stack } from '@/components/Stack';
-import { binder } from '@/db';
-import { useBinderQuery } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ProfileProps } from '@/navigation/area';
 import { useNow, useToday } from '@/stores/clock';
@@ -19,23 +18,18 @@ import { useSyncStatus } from '@/stores/syncStatus';
 
 import { SearchResult } from '../binder/search/SearchResult';
 import { ProfileHeader } from '../records/ProfileHeader';
+import { FIRST_PAGE, historyQuery, NO_FILTER, type VisitFilter } from './queries';
 import { useAgenda } from './useAgenda';
-import { NO_FILTER, VisitFilters, type VisitFilter } from './VisitFilters';
+import { VisitFilters } from './VisitFilters';
 import { VisitRow } from './VisitRow';
-
-const PAGE_SIZE = 20;
 
 export function VisitsScreen({ profileId }: ProfileProps): ReactElement {
   const { add, open } = useRecordLinks();
   const today = useToday();
   const now = useNow();
-  const [{ filter, limit }, setWanted] = useState({ filter: NO_FILTER, limit: PAGE_SIZE });
-  const query = useBinderQuery(
-    ['visit'],
-    ['visitHistory', profileId, today, filter, limit],
-    async () => ({ filter, ...(await readHistory(binder, profileId, today, { ...filter, limit })) }),
-    { keepPrevious: true },
-  );
+  const [wanted, setWanted] = useState(FIRST_PAGE);
+  const { filter, limit } = wanted;
+  const query = useQuery({ ...historyQuery(profileId, today, wanted), placeholderData: keepPreviousData });
   const history = query.data;
   const { agenda } = useAgenda(profileId);
   const isWhole = useSyncStatus(({ firstSyncDone }) => firstSyncDone) && history?.unreadable === 0;
@@ -53,7 +47,7 @@ export function VisitsScreen({ profileId }: ProfileProps): ReactElement {
   const isEmpty = isWhole && items.length === 0;
   const hasNoVisits = isEmpty && !isFiltered;
   const addOne = { label: kindLabel('visit', 'add'), onPress: () => add(profileId, 'visit') };
-  const filterBy = (next: VisitFilter): void => setWanted({ filter: next, limit: PAGE_SIZE });
+  const filterBy = (next: VisitFilter): void => setWanted({ ...FIRST_PAGE, filter: next });
 
   const emptyState = isFiltered ? (
     <EmptyState icon="search" title={t('visits.list.noMatch')} hint={t('visits.list.noMatchHint')}>

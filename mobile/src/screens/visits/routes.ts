@@ -7,6 +7,7 @@ import { VisitDetail } from './detail/VisitDetail';
 import { RescheduleScreen } from './form/RescheduleScreen';
 import { VisitForm } from './form/VisitForm';
 import { NextVisitCard } from './NextVisitCard';
+import { readVisitsAhead } from './readAhead';
 import { VisitSheetScreen } from './sheet/VisitSheetScreen';
 import { VisitsScreen } from './VisitsScreen';
 
@@ -25,4 +26,5 @@ export const visitsArea: Area<VisitsParams> = {
     question: { section: () => QuestionsScreen, detail: () => QuestionDetail, form: () => QuestionForm },
   },
   binderCards: [() => NextVisitCard],
+  readAhead: (profileId, today) => readVisitsAhead(profileId, today),
 };

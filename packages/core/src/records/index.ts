@@ -11,4 +11,5 @@ export { VISIT_TYPES } from './kinds/visit';
 export * from './limits';
 export * from './record';
 export * from './registry';
+export * from './suggestions';
 export * from './validate';

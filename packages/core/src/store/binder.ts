@@ -42,8 +42,8 @@ export interface Binder {
   facetCounts<K extends Kind>(profileId: string, kind: K, query?: RecordQuery<K>): Promise<Record<string, number>>;
   /** Kinds with no match are left out. */
   search(profileId: string, text: string, limitPerKind: number): Promise<SearchGroup[]>;
-  /** Distinct values of a text or tags field among the family's recent records, most used first. */
-  typedBefore<K extends Kind>(kind: K, field: FieldName<K>): Promise<string[]>;
+  /** The first few hundred of a kind in each profile, which suggestions are drawn from. */
+  recent<K extends Kind>(kind: K): Promise<BinderRecord<K>[]>;
   /** All of the changes and their consequences, or none. Rejects data that `problemsOf` refuses. */
   write(changes: readonly Change[]): Promise<void>;
 }

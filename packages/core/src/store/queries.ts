@@ -1,5 +1,5 @@
-import { KINDS, type AnyRecord, type BinderRecord, type FieldName, type Kind } from '../records';
-import { fold, searchWords } from '../text';
+import { KINDS, type AnyRecord, type BinderRecord, type Kind } from '../records';
+import { searchWords } from '../text';
 import type { Binder, RecordList, RecordQuery, SearchGroup, Snapshot } from './binder';
 import type { Database } from './database';
 import { readRecord, STATE, type BodyRow } from './rows';
@@ -84,25 +84,13 @@ export function createQueries(database: Database): Omit<Binder, 'write'> {
       }));
     },
 
-    async typedBefore<K extends Kind>(kind: K, field: FieldName<K>): Promise<string[]> {
+    async recent<K extends Kind>(kind: K): Promise<BinderRecord<K>[]> {
       const profiles = await select<{ id: string }>(
         'SELECT DISTINCT profile_id AS id',
         talliesOf(null, [kind], STATE.readable),
       );
       const recent = await Promise.all(profiles.map(({ id }) => lists(id, [kind], { limit: RECENT_RECORDS })));
-      return mostUsedFirst(recent.flatMap((found) => found[kind].records).flatMap(({ data }): unknown => data[field]));
+      return recent.flatMap((found) => found[kind].records);
     },
   };
-}
-
-/** Spellings that differ only in case or accents count as one, shown as first met. */
-function mostUsedFirst(values: readonly unknown[]): string[] {
-  const uses = new Map<string, { text: string; count: number }>();
-  for (const text of values) {
-    if (typeof text !== 'string' || !text.trim()) continue;
-    const key = fold(text);
-    const use = uses.get(key) ?? { text, count: 0 };
-    uses.set(key, { ...use, count: use.count + 1 });
-  }
-  return [...uses.values()].sort((one, other) => other.count - one.count).map(({ text }) => text);
 }

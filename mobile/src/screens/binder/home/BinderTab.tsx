@@ -19,11 +19,13 @@ import { ChildCard } from './ChildCard';
 import { SectionRow } from './SectionRow';
 import { SiblingSwitch } from './SiblingSwitch';
 import { SECTION_KINDS, useOverview } from './useOverview';
+import { useReadAhead } from './useReadAhead';
 
 export function BinderTab({ profileId }: ProfileProps): ReactElement {
   const navigation = useNavigation();
   const facts = useKeyFacts(profileId).data;
   const { overview, query } = useOverview(profileId);
+  useReadAhead(profileId);
   const profile = facts?.profile.records[0];
   const severe = facts?.allergy.records.filter(({ data }) => data.severity === 'severe') ?? [];
   const cards = allAreas().flatMap(({ binderCards = [] }) => binderCards);

@@ -1,8 +1,11 @@
 import { withoutProfilePhoto, type DocumentCategory } from '@care-binder/core/files';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { binder } from '@/db';
-import { useBinderQuery, usePagedRecords, useRecord, type PagedRecords } from '@/hooks/useBinder';
+import { queryClient } from '@/hooks/queryClient';
+import { binderQuery, useRecord } from '@/hooks/useBinder';
+import { pagesQuery, usePagedRecords, type PagedRecords } from '@/hooks/usePagedRecords';
 
 export type CategoryCounts = Partial<Record<DocumentCategory, number>>;
 
@@ -15,8 +18,19 @@ async function countByCategory(profileId: string): Promise<CategoryCounts> {
   return photo ? { ...counts, [photo.data.category]: (counts[photo.data.category] ?? 1) - 1 } : counts;
 }
 
+function countsQuery(profileId: string): UseQueryOptions<CategoryCounts> {
+  return binderQuery(['document', 'profile'], ['documentCounts', profileId], () => countByCategory(profileId));
+}
+
+export function readDocumentsAhead(profileId: string): Promise<unknown> {
+  return Promise.all([
+    queryClient.prefetchQuery(countsQuery(profileId)),
+    queryClient.prefetchInfiniteQuery(pagesQuery(profileId, 'document', { search: '' })),
+  ]);
+}
+
 export function useCategoryCounts(profileId: string): CategoryCounts | undefined {
-  return useBinderQuery(['document', 'profile'], ['documentCounts', profileId], () => countByCategory(profileId)).data;
+  return useQuery(countsQuery(profileId)).data;
 }
 
 export function useDocuments(

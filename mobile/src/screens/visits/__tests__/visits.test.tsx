@@ -1,10 +1,11 @@
-import { create } from '@care-binder/core/records';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { create, update } from '@care-binder/core/records';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { openURL } from 'expo-linking';
 
 import { binder } from '@/db';
+import { queryClient } from '@/hooks/queryClient';
 import { shared } from '@jest-support/fakes/expo-sharing';
 import { renderApp } from '@jest-support/renderApp';
 
@@ -99,4 +100,20 @@ test('a visit in another zone names that zone in full', async () => {
   await renderApp({ changes, path: `/profiles/${sam}/view/visit/${visitId}` });
 
   expect(await screen.findByText(/10:00.* GMT\+5:45/)).toBeOnTheScreen();
+});
+
+const sheetReadAhead = () => queryClient.getQueriesData({ queryKey: ['visitSheet'] })[0]?.[1];
+
+test('a visit sheet that was read ahead is dropped when a question changes', async () => {
+  await open('binder');
+  await waitFor(() => expect(sheetReadAhead()).toMatchObject({ questions: [{ data: { text: 'Can he swim?' } }] }), {
+    timeout: 10_000,
+  });
+
+  const question = await binder.get('question', questionId);
+  await act(() => binder.write([update(question, { text: 'Can he fly?' })]));
+  expect(sheetReadAhead()).toBeUndefined();
+
+  await press('Visit sheet for Dr. Patel');
+  expect(await screen.findByText('Can he fly?')).toBeOnTheScreen();
 });

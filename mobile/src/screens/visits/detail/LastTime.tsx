@@ -1,27 +1,22 @@
 import { formatLongDate } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
-import { isAhead, previousVisitOf, visitDate, type Visit } from '@care-binder/core/visits';
+import { isAhead, visitDate, type Visit } from '@care-binder/core/visits';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Group } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { binder } from '@/db';
-import { useBinderQuery } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { useNow, useToday } from '@/stores/clock';
+
+import { previousVisitQuery } from '../queries';
 
 /** Before and during a visit: what was agreed with this provider the time before. */
 export function LastTime({ visit }: { visit: Visit }): ReactElement | null {
   const { open } = useRecordLinks();
-  const { provider, contactId, startsAt } = visit.data;
   const isWanted = isAhead(visit.data, useNow());
-  const { data: previous } = useBinderQuery(
-    ['visit'],
-    ['previousVisit', visit.id, provider, contactId, startsAt, useToday()],
-    () => previousVisitOf(binder, visit, new Date().toISOString()),
-    { enabled: isWanted },
-  );
+  const { data: previous } = useQuery({ ...previousVisitQuery(visit, useToday()), enabled: isWanted });
   if (!previous || !isWanted) return null;
   const { nextSteps } = previous.data;
   return (

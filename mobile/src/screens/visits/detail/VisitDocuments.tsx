@@ -15,7 +15,8 @@ import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { usePagedRecords, useRecord, useRecords } from '@/hooks/useBinder';
+import { useRecord, useRecords } from '@/hooks/useBinder';
+import { usePagedRecords } from '@/hooks/usePagedRecords';
 import { saveWithUndo } from '@/hooks/writes';
 
 import { DocumentRow } from '../../documents/DocumentRow';

@@ -2,6 +2,7 @@ import { kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { create } from '@care-binder/core/records';
 import { attach, isAhead, isOpen, type Visit } from '@care-binder/core/visits';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Group, SectionLabel } from '@/components/Card';
@@ -12,16 +13,16 @@ import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLeaveGuard } from '@/forms/useLeaveGuard';
-import { useRecords } from '@/hooks/useBinder';
 import { newId, save } from '@/hooks/writes';
 import { useNow } from '@/stores/clock';
 
 import { QuestionItem } from '../../questions/QuestionItem';
+import { questionsQuery } from '../queries';
 import { ShortList } from '../ShortList';
 import { useAgenda } from '../useAgenda';
 
 export function VisitQuestions({ visit }: { visit: Visit }): ReactElement {
-  const query = useRecords(visit.profileId, 'question', { where: { visitId: visit.id } });
+  const query = useQuery(questionsQuery(visit));
   const questions = query.data?.records ?? [];
   const isComing = isAhead(visit.data, useNow());
   return (

@@ -1,8 +1,7 @@
 import { choiceLabel, formatMoment, kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
-import { EMERGENCY_KINDS } from '@care-binder/core/records';
-import { readVisitSheet } from '@care-binder/core/summaries';
 import { formatVisitPurpose, type Question } from '@care-binder/core/visits';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -15,8 +14,6 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TopFirst } from '@/components/TopFirst';
-import { binder } from '@/db';
-import { useBinderQuery } from '@/hooks/useBinder';
 import { usePdf } from '@/hooks/usePdf';
 import type { ScreenProps } from '@/navigation/types';
 import { useToday } from '@/stores/clock';
@@ -25,10 +22,9 @@ import { Allergies } from '../../emergency/sections/Allergies';
 import { Medications } from '../../emergency/sections/Medications';
 import { MissingRecord } from '../../records/MissingRecord';
 import { ProfileHeader } from '../../records/ProfileHeader';
+import { sheetQuery } from '../queries';
 import { ShortList } from '../ShortList';
 import { WhatChanged } from './WhatChanged';
-
-const KINDS = [...EMERGENCY_KINDS, 'visit', 'question', 'document', 'journalEntry'] as const;
 
 function questionRow({ id, data }: Question): ReactElement {
   return (
@@ -43,9 +39,7 @@ function questionRow({ id, data }: Question): ReactElement {
 export function VisitSheetScreen({ route }: ScreenProps<'VisitSheet'>): ReactElement {
   const { id } = route.params;
   const pdf = usePdf();
-  const query = useBinderQuery(KINDS, ['visitSheet', id, useToday()], () =>
-    readVisitSheet(binder, id, new Date().toISOString()),
-  );
+  const query = useQuery(sheetQuery(id, useToday()));
   const sheet = query.data;
   if (!sheet) return <MissingRecord kind="visit" query={query} />;
   const { visit, summary, changes, questions, otherQuestions, measures, warnings } = sheet;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { remove, update } from '../../records';
+import { remove, typedBefore, update } from '../../records';
 import { sqlJsConnection } from '../../testing';
 import { deviceWithProfile, KEPPRA } from './fixtures';
 
@@ -86,7 +86,7 @@ test('suggestions come from every profile, most used first', async () => {
   await add('journalEntry', entry(['cough', 'fever']));
   await add('journalEntry', entry(['fever']), sibling.id);
   await add('journalEntry', entry(undefined));
-  expect(await binder.typedBefore('journalEntry', 'tags')).toEqual(['fever', 'cough']);
+  expect(typedBefore(await binder.recent('journalEntry'), 'tags')).toEqual(['fever', 'cough']);
 });
 
 test('unreadable and damaged records are counted beside the readable ones', async () => {
