@@ -1,5 +1,5 @@
 import { t } from '@care-binder/core/i18n';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { useTypeface } from '@/platform/typeface';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useNextBox } from './useNextBox';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** What a screen reader calls it. */
@@ -30,10 +31,15 @@ export function Input({
   lines = 3,
   onFocus,
   onBlur,
+  ref,
   ...rest
 }: InputProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   const typeface = useTypeface('400');
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current!, []);
+  const toNextBox = useNextBox(box);
+  const hasOwnReturn = rest.multiline || rest.enterKeyHint;
   return (
     <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid, icon && styles.withIcon]}>
       {icon && <Icon name={icon} color="muted" />}
@@ -41,7 +47,9 @@ export function Input({
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
+        {...(!hasOwnReturn && toNextBox)}
         {...rest}
+        ref={box}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

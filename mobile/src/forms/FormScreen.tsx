@@ -1,11 +1,13 @@
 import { t } from '@care-binder/core/i18n';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { HeaderBar, HeaderTitles } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { TopFirst } from '@/components/TopFirst';
+import { FormBoxes } from '@/components/useNextBox';
 import { useLeave } from '@/hooks/useLeave';
 import { toast } from '@/stores/toast';
 
@@ -47,6 +49,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const leave = useLeave();
   const liftGuard = useLeaveGuard(isDirty || hasOtherWork);
   const isBusy = useRef(false);
+  const [boxes] = useState(() => new Set<TextInput>());
 
   /** Further taps do nothing while it runs, or once it has worked. */
   async function finish(work: () => Promise<boolean>, next: () => void): Promise<void> {
@@ -92,17 +95,19 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   return (
     <FormProvider {...form}>
       <Screen plain header={header} footer={footer}>
-        <TopFirst count={3}>
-          {children}
-          {onDelete && (
-            <Button
-              meaning="destructive"
-              icon="trash-2"
-              label={t('common.delete')}
-              onPress={() => finish(onDelete, leave)}
-            />
-          )}
-        </TopFirst>
+        <FormBoxes value={boxes}>
+          <TopFirst count={3}>
+            {children}
+            {onDelete && (
+              <Button
+                meaning="destructive"
+                icon="trash-2"
+                label={t('common.delete')}
+                onPress={() => finish(onDelete, leave)}
+              />
+            )}
+          </TopFirst>
+        </FormBoxes>
       </Screen>
     </FormProvider>
   );

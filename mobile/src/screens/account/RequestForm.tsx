@@ -2,11 +2,13 @@ import { isRefusal, type RefusalCode } from '@care-binder/core/api';
 import type { Problems } from '@care-binder/core/records';
 import { createContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import type * as z from 'zod/mini';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
+import { FormBoxes } from '@/components/useNextBox';
 import { resolverOf } from '@/forms/resolver';
 
 interface RequestFormProps<Values extends FieldValues> {
@@ -30,6 +32,7 @@ export function RequestForm<Values extends FieldValues>(props: RequestFormProps<
   const form = useForm<Values>({ defaultValues: defaults as DefaultValues<Values>, resolver: resolverOf(check) });
   const [failure, setFailure] = useState<string>();
   const isSending = useRef(false);
+  const [boxes] = useState(() => new Set<TextInput>());
 
   async function send(values: Values): Promise<void> {
     try {
@@ -54,7 +57,7 @@ export function RequestForm<Values extends FieldValues>(props: RequestFormProps<
     <FormProvider {...form}>
       <SubmitContext value={submit}>
         <Stack gap="lg">
-          {children}
+          <FormBoxes value={boxes}>{children}</FormBoxes>
           {!!failure && <Notice announce text={failure} />}
           <Button label={submitLabel} meaning={meaning} busy={form.formState.isSubmitting} onPress={submit} />
         </Stack>

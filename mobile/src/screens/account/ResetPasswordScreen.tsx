@@ -54,7 +54,13 @@ function EnterCode({ email, mail, onAskAgain }: Asked & { onAskAgain: () => void
         submitLabel={t('account.reset.submit')}
         onSubmit={(request) => resetPassword(request).then(enter)}
       >
-        <ExactField name="code" label={t('account.fields.code')} inputMode="numeric" autoComplete="one-time-code" />
+        <ExactField
+          hasNext
+          name="code"
+          label={t('account.fields.code')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+        />
         <PasswordField isNew label={t('account.fields.newPassword')} />
         <EraseOthersField />
       </RequestForm>

@@ -43,7 +43,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         submitLabel={t('account.signIn.title')}
         onSubmit={(credentials) => signIn(credentials).then(enter)}
       >
-        <EmailField />
+        <EmailField hasNext />
         <PasswordField />
       </RequestForm>
       <Stack gap="sm">

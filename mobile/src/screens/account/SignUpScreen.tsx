@@ -25,7 +25,7 @@ export function SignUpScreen(): ReactElement {
         submitLabel={t('account.signUp.submit')}
         onSubmit={(request) => signUp(request).then(enter)}
       >
-        <EmailField />
+        <EmailField hasNext />
         <PasswordField isNew />
       </RequestForm>
       {question}

@@ -1,6 +1,7 @@
 import { PASSWORD_LENGTH } from '@care-binder/core/api';
 import { t } from '@care-binder/core/i18n';
 import { use, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { IconButton } from '@/components/IconButton';
@@ -21,23 +22,30 @@ export function likelyEmail(): string {
   return useTypedEmail.getState().email ?? useSession.getState().owner?.email ?? '';
 }
 
-/** Takes the text exactly as typed, and sends its form on Enter. */
-export function ExactField(props: TextFieldProps): ReactElement {
+interface Position {
+  /** Another box comes after it, so a phone's Return key moves there. */
+  hasNext?: boolean;
+}
+
+/** Takes the text exactly as typed, and sends its form on Enter, as a browser's forms do from any box. */
+export function ExactField({ hasNext, ...props }: TextFieldProps & Position): ReactElement {
+  const submit = use(SubmitContext);
+  const sends = !hasNext || Platform.OS === 'web';
   return (
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="go"
-      onSubmitEditing={use(SubmitContext)}
+      {...(sends && { enterKeyHint: 'go', onSubmitEditing: submit })}
       {...props}
     />
   );
 }
 
-export function EmailField(): ReactElement {
+export function EmailField({ hasNext }: Position): ReactElement {
   return (
     <ExactField
       name="email"
+      hasNext={hasNext}
       label={t('account.fields.email')}
       inputMode="email"
       autoComplete="username"
@@ -46,7 +54,7 @@ export function EmailField(): ReactElement {
   );
 }
 
-interface PasswordFieldProps {
+interface PasswordFieldProps extends Position {
   name?: string;
   label?: string;
   /** One being chosen, which a password manager may offer to make. */
@@ -57,12 +65,14 @@ export function PasswordField({
   name = 'password',
   label = t('account.fields.password'),
   isNew,
+  hasNext,
 }: PasswordFieldProps): ReactElement {
   const [isShown, setShown] = useState(false);
   return (
     <ExactField
       name={name}
       label={label}
+      hasNext={hasNext}
       hint={isNew ? t('account.fields.passwordHint', PASSWORD_LENGTH) : undefined}
       secureTextEntry={!isShown}
       autoComplete={isNew ? 'new-password' : 'current-password'}

@@ -31,7 +31,7 @@ export function ChangePasswordScreen(): ReactElement {
         submitLabel={t('account.password.submit')}
         onSubmit={change}
       >
-        <PasswordField name="current" label={t('account.fields.currentPassword')} />
+        <PasswordField hasNext name="current" label={t('account.fields.currentPassword')} />
         <PasswordField isNew label={t('account.fields.newPassword')} />
         <EraseOthersField />
       </RequestForm>
