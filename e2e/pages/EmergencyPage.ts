@@ -19,7 +19,7 @@ export class EmergencyPage extends BinderPage {
   /** The sync line is the last thing drawn. */
   async words(): Promise<string> {
     await this.text(/^This copy/).waitFor();
-    return this.page.getByRole('main').innerText();
+    return (await this.page.getByRole('main').innerText()).replaceAll('\u00a0', ' ');
   }
 
   share(): Promise<PdfText> {

@@ -149,3 +149,22 @@ test('a form can be filled and saved by keyboard alone', async ({ binder, page, 
   await device.sync();
   expect((await account.records('diagnosis'))[0]?.data).toEqual({ name: 'Epilepsy', critical: true });
 });
+
+test('Enter moves down a form, and the saved dose cannot wrap but is stored as typed', async ({
+  binder,
+  account,
+  device,
+  page,
+}) => {
+  await binder.tap('Add medication');
+  await expect(binder.form.box('Name')).toBeFocused();
+  await binder.form.box('Notes').waitFor();
+  for (const text of ['Baclofen', '5 mg', 'Twice a day']) await page.keyboard.type(`${text}\n`);
+  await expect(binder.form.box('Route')).toBeFocused();
+  await binder.form.save();
+
+  await binder.openRows('Medications');
+  expect(await binder.row('Baclofen').textContent()).toContain('5\u00a0mg');
+  await device.sync();
+  expect(await account.records('medication')).toMatchObject([{ data: { dose: '5 mg', frequency: 'Twice a day' } }]);
+});

@@ -25,12 +25,12 @@ test('after 5 mg is changed to 7.5 mg today, one dose is current and yesterday s
 
   await expect(binder.text(/^Current$/)).toBeVisible();
   const given = page.getByTestId('given-on-day');
-  await expect(given).toHaveText(/start not recorded5 mg · Twice a day$/);
+  await expect(given).toHaveText(/start not recorded5\smg · Twice a day$/);
   await binder.form.fill({ 'What was given on': 'tomorrow' });
-  await expect(given).toHaveText(/^From .*7\.5 mg · Twice a day$/);
+  await expect(given).toHaveText(/^From .*7\.5\smg · Twice a day$/);
 
   await binder.tap('Back');
-  await expect(binder.row('Baclofen')).toHaveText([/7\.5 mg/]);
+  await expect(binder.row('Baclofen')).toHaveText([/7\.5\smg/]);
 });
 
 test('a change from a later day waits for that day, and cancelling it lets the old dose carry on', async ({
@@ -43,7 +43,7 @@ test('a change from a later day waits for that day, and cancelling it lets the o
   await expect(binder.form.errors).toContainText('Choose today or a later day');
   await binder.form.save({ Starting: 'tomorrow' });
   await binder.tap('Back');
-  await expect(binder.row('Baclofen')).toHaveText([/5 mg.*Last day/, /2\.5 mg.*Starts/]);
+  await expect(binder.row('Baclofen')).toHaveText([/5\smg.*Last day/, /2\.5\smg.*Starts/]);
 
   await binder.row('Baclofen').last().click();
   await binder.tap('Cancel this change');

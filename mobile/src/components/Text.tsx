@@ -1,3 +1,4 @@
+import { keepAmountsWhole } from '@care-binder/core/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
@@ -15,7 +16,16 @@ export interface TextProps extends PlainTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', color, weight, centered, level, style, ...rest }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  centered,
+  level,
+  style,
+  children,
+  ...rest
+}: TextProps): ReactElement {
   const defaults = textVariants[variant];
   const typeface = useTypeface(weight ?? defaults.weight);
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
@@ -24,7 +34,9 @@ export function Text({ variant = 'body', color, weight, centered, level, style, 
       {...heading}
       {...rest}
       style={[sizes[variant], typeface, inks[color ?? defaults.color], centered && styles.centered, style]}
-    />
+    >
+      {typeof children === 'string' ? keepAmountsWhole(children) : children}
+    </PlainText>
   );
 }
 

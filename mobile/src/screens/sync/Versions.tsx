@@ -1,5 +1,5 @@
 import { compareVersions, type ConflictSides, type MarkedText } from '@care-binder/core/conflicts';
-import { formatMoment } from '@care-binder/core/format';
+import { formatMoment, keepAmountsWholeAcross } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -34,6 +34,7 @@ function Heading({ title, detail }: { title: string; detail: string }): ReactEle
 /** The label is repeated on each side, so that a screen reader says whose value it is. */
 function Value(props: { label: string; side: string; text?: MarkedText; absent: string }): ReactElement {
   const { label, side, text, absent } = props;
+  const [before, changed, after] = keepAmountsWholeAcross(text ? [text.before, text.changed, text.after] : []);
   return (
     <>
       <Text variant="caption" aria-label={t('sync.named', { kind: side, title: label })} role="heading" aria-level={3}>
@@ -41,11 +42,11 @@ function Value(props: { label: string; side: string; text?: MarkedText; absent: 
       </Text>
       {text ? (
         <Text selectable>
-          {text.before}
+          {before}
           <Text weight="800" color="attention" style={styles.marked}>
-            {text.changed}
+            {changed}
           </Text>
-          {text.after}
+          {after}
         </Text>
       ) : (
         <Text color="muted">{absent}</Text>

@@ -1,3 +1,4 @@
+export * from './amounts';
 export * from './dates';
 export * from './fields';
 export * from './phone';

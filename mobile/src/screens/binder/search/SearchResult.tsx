@@ -1,5 +1,12 @@
 import type { CalendarDate } from '@care-binder/core/dates';
-import { choiceLabel, fieldLabel, formatDate, formatMoment, joinParts } from '@care-binder/core/format';
+import {
+  choiceLabel,
+  fieldLabel,
+  formatDate,
+  formatMoment,
+  joinParts,
+  keepAmountsWholeAcross,
+} from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { dosingOf, timingOf } from '@care-binder/core/medications';
 import { searchableValues, titleOf, type AnyRecord } from '@care-binder/core/records';
@@ -74,7 +81,8 @@ function firstMatch(
   return undefined;
 }
 
-function Marked({ before, match, after }: Excerpt): ReactElement {
+function Marked(excerpt: Excerpt): ReactElement {
+  const [before, match, after] = keepAmountsWholeAcross([excerpt.before, excerpt.match, excerpt.after]);
   return (
     <>
       {before}

@@ -1,7 +1,17 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { instantAt, wallTimeOf } from '../../dates';
-import { describeFields, dialUrl, formatAge, formatLongDate, formatPhone, formatTime, formatWeekday } from '..';
+import {
+  describeFields,
+  dialUrl,
+  formatAge,
+  formatLongDate,
+  formatPhone,
+  formatTime,
+  formatWeekday,
+  keepAmountsWhole,
+  keepAmountsWholeAcross,
+} from '..';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -36,6 +46,20 @@ test('a number is familiar at home, international abroad, and dialled with its e
   expect(formatPhone(number, 'US')).toBe('(206) 555-0142 ext. 12');
   expect(formatPhone(number, 'DE')).toBe('+1 206 555 0142 ext. 12');
   expect(dialUrl(number)).toBe('tel:+12065550142,,12');
+});
+
+test.each([
+  'Give 2.5~mL (5~mg) twice a day',
+  '100~MG/5~ml',
+  '1~1/2~tablets or ½~capsule',
+  '10~000~units, 50~µg, 2~puffs',
+  '2 March, 3 girls, 5 long days, EVM 4402 1187',
+])('a line cannot break at the ~ in “%s”', (marked) => {
+  expect(keepAmountsWhole(marked.replaceAll('~', ' '))).toBe(marked.replaceAll('~', '\u00a0'));
+});
+
+test('an amount stays whole when only its number is highlighted', () => {
+  expect(keepAmountsWholeAcross(['Give ', '7.5', ' mL now'])).toEqual(['Give ', '7.5', '\u00a0mL now']);
 });
 
 test('a record is described by its filled fields, with a severity of zero among them', () => {
