@@ -84,7 +84,7 @@ test('Emergency opens from a cold start with the session expired and the server 
     await expect(cold.banner).toBeVisible();
   }
   expect((await cold.share()).text).toContain('Peanut');
-  await cold.tap('Show insurance for the front desk');
+  await cold.tap('Show at the front desk');
   await expect(cold.text('EV-1234')).toBeVisible();
 
   await cold.page.goto('/');
@@ -105,7 +105,7 @@ test('the usual family’s essentials show without scrolling, and the rest follo
   await expect(emergency.heading('Maya Okafor (invented)')).toBeInViewport({ ratio: 1 });
   for (const text of [
     /^Born .* years$/,
-    /kg \(.* lb\)/,
+    /kg \(.*\slb\)/,
     /^Weighed/,
     'O+',
     'Penicillin',

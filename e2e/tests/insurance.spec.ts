@@ -49,7 +49,7 @@ test('a plan and its card reach a second device, whose front desk needs no netwo
   await expect(desk.form.button('Sign in')).toBeVisible();
   await second.goOffline();
   await second.page.goto(`/emergency/${sam}`);
-  await desk.openRows('Show insurance for the front desk');
+  await desk.openRows('Show at the front desk');
   await expect(desk.form.button('Member ID EVM 4402 1187. Copy')).toBeVisible();
   await desk.openRows('Front of card');
   expect(await desk.redEdge()).toBe('top');

@@ -33,12 +33,12 @@ function Allergy({ data: { substance, severity, reaction, notes }, cautions }: E
         <Text variant="label" weight="800" color={isSevere ? ink : 'muted'}>
           {choiceLabel(severity)}
         </Text>
-        {!!reaction && (
-          <Text variant="title" weight="600" style={styles.wraps}>
-            {reaction}
-          </Text>
-        )}
       </Inline>
+      {!!reaction && (
+        <Text variant="title" weight="600">
+          {reaction}
+        </Text>
+      )}
       <Remarks remarks={[notes]} />
     </Line>
   );

@@ -25,7 +25,7 @@ export function Insurance({ summary: { insurance } }: SectionProps): ReactElemen
           <Button
             meaning="link"
             icon="credit-card"
-            label={t('emergency.insurance.frontDesk')}
+            label={t('insurance.frontDesk.open')}
             onPress={() => navigation.navigate('FrontDesk', { profileId })}
           />
         </Line>
