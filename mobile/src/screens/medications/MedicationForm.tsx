@@ -68,8 +68,9 @@ export function MedicationForm(props: KindFormProps<'medication'>): ReactElement
         </Notice>
       )}
       <Field name="name" autoFocus={!record} />
-      <DosingFields />
+      {/* In view without scrolling, or a rescue medication would be saved as daily unnoticed. */}
       <Field name="use" />
+      <DosingFields />
       <Field name="purpose" remember />
       <Field name="startDate" />
       <Field name="endDate" hint={t('medications.form.endHint')} />
