@@ -23,7 +23,7 @@ export function EmptyState({ title, hint, icon, children }: EmptyStateProps): Re
         {title}
       </Text>
       {!!hint && (
-        <Text color="muted" centered>
+        <Text color="muted" centered style={styles.hint}>
           {hint}
         </Text>
       )}
@@ -34,5 +34,6 @@ export function EmptyState({ title, hint, icon, children }: EmptyStateProps): Re
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', paddingVertical: 48, paddingHorizontal: space.lg },
+  hint: { maxWidth: 360 },
   actions: { width: '100%', maxWidth: 360, marginTop: space.sm },
 });

@@ -1,14 +1,16 @@
-import { formatLongDate, joinParts } from '@care-binder/core/format';
+import { formatLongDate, joinParts, kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { plansByCoverage } from '@care-binder/core/insurance';
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
 import { SectionLabel } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { useSnapshot } from '@/hooks/useBinder';
+import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ScreenProps } from '@/navigation/types';
 import { useToday } from '@/stores/clock';
 import { useSyncStatus } from '@/stores/syncStatus';
@@ -18,7 +20,9 @@ import { DeskPlan } from './DeskPlan';
 import { useShownAtDesk } from './useShownAtDesk';
 
 export function FrontDeskScreen({ route }: ScreenProps<'FrontDesk'>): ReactElement {
-  const query = useSnapshot(route.params.profileId, ['profile', 'insurance']);
+  const { profileId } = route.params;
+  const { add } = useRecordLinks();
+  const query = useSnapshot(profileId, ['profile', 'insurance']);
   const today = useToday();
   const hasArrived = useSyncStatus(({ firstSyncDone }) => firstSyncDone);
   useShownAtDesk();
@@ -39,7 +43,9 @@ export function FrontDeskScreen({ route }: ScreenProps<'FrontDesk'>): ReactEleme
           icon="credit-card"
           title={t('insurance.frontDesk.none')}
           hint={t(past.length > 0 ? 'insurance.frontDesk.pastHint' : 'insurance.frontDesk.noneHint')}
-        />
+        >
+          <Button icon="plus" label={kindLabel('insurance', 'add')} onPress={() => add(profileId, 'insurance')} />
+        </EmptyState>
       )}
       {later.length > 0 && <SectionLabel>{t('insurance.groups.later')}</SectionLabel>}
       {later.map((plan) => (

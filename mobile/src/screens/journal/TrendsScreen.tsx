@@ -1,17 +1,20 @@
 import type { CalendarDate } from '@care-binder/core/dates';
-import { choiceLabel, formatDay, joinParts } from '@care-binder/core/format';
+import { choiceLabel, formatDay, joinParts, kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { JOURNAL_CATEGORIES } from '@care-binder/core/records';
 import { recentJournalQuery, trendOf, type TrendDay } from '@care-binder/core/summaries';
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
 import { Card, SectionLabel } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { TopFirst } from '@/components/TopFirst';
 import { useRecords } from '@/hooks/useBinder';
+import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ScreenProps } from '@/navigation/types';
 import { View } from '@/platform/primitives';
 import { useToday } from '@/stores/clock';
@@ -24,10 +27,20 @@ export function TrendsScreen({ route }: ScreenProps<'Trends'>): ReactElement {
   const { profileId } = route.params;
   const today = useToday();
   const entries = useRecords(profileId, 'journalEntry', recentJournalQuery(today));
+  const { add } = useRecordLinks();
+  const days = entries.data && trendOf(entries.data.records, today);
+  const hasFigures = days?.some(
+    ({ severity, sleepHours }) => Object.keys(severity).length > 0 || sleepHours !== undefined,
+  );
   return (
     <Screen header={<ProfileHeader profileId={profileId} title={t('journal.trends.title')} />}>
       <ReadState query={entries} unreadable={entries.data?.unreadable} />
-      {entries.data && <Trends days={trendOf(entries.data.records, today)} today={today} />}
+      {days && hasFigures && <Trends days={days} today={today} />}
+      {days && !hasFigures && (
+        <EmptyState icon="bar-chart-2" title={t('journal.trends.emptyTitle')} hint={t('journal.trends.emptyHint')}>
+          <Button icon="plus" label={kindLabel('journalEntry', 'add')} onPress={() => add(profileId, 'journalEntry')} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }
