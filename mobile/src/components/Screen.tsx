@@ -46,7 +46,7 @@ export function Frame({
             </View>
           )}
         </View>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && <View style={[styles.footer, plain && styles.ruled]}>{footer}</View>}
       </View>
     </ViewAboveKeyboard>
   );
@@ -91,4 +91,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  // White on white, the fields would seem cut off where they scroll under it.
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
 });

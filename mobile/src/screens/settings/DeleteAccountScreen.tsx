@@ -29,7 +29,7 @@ export function DeleteAccountScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<Header title={t('account.delete.title')} />}>
+    <Screen plain header={<Header title={t('account.delete.title')} />}>
       <Notice icon="alert-triangle" text={t('account.delete.warning', { email })} />
       <Group label={t('account.delete.keepCopy')}>
         <DownloadRow />

@@ -17,14 +17,16 @@ import { syncNow } from '@/sync';
 
 import { recordName } from './recordName';
 
-async function askAndDiscard({ id, kind }: PendingRecord): Promise<void> {
-  const isSure = await confirm({
+function askToDiscard({ kind }: PendingRecord): Promise<boolean> {
+  return confirm({
     title: t('sync.refused.discardAsk'),
     message: t(kind === 'profile' ? 'sync.refused.discardProfile' : 'sync.refused.discardRecord'),
     confirmLabel: t('sync.refused.discardConfirm'),
     destructive: true,
   });
-  if (!isSure) return;
+}
+
+async function discardChange({ id }: PendingRecord): Promise<void> {
   await replica.discard(id);
   void syncNow();
 }
@@ -35,7 +37,7 @@ export function RefusedCard({ record }: { record: PendingRecord }): ReactElement
   const refusal = record.refusal ?? 'invalid';
   const navigation = useNavigation();
   const links = useRecordLinks();
-  const discard = useTask(() => askAndDiscard(record));
+  const discard = useTask(() => discardChange(record));
   const name = recordName(kind, title);
   const action = (label: string): Omit<ButtonProps, 'onPress'> => ({
     compact: true,
@@ -60,7 +62,12 @@ export function RefusedCard({ record }: { record: PendingRecord }): ReactElement
               <Button {...action(t('sync.refused.open'))} onPress={() => links.open({ id, kind, profileId })} />
             )
           )}
-          <Button {...action(t('sync.refused.discard'))} meaning="destructive" {...discard} />
+          <Button
+            {...action(t('sync.refused.discard'))}
+            meaning="destructive"
+            busy={discard.busy}
+            onPress={async () => (await askToDiscard(record)) && discard.onPress()}
+          />
         </Inline>
       </Stack>
     </Card>
