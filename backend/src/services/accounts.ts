@@ -17,11 +17,6 @@ export async function requireUser(services: Services, userId: string): Promise<U
   return user;
 }
 
-/** Has the rest of the transaction wait for any other that has locked this account, on any instance. */
-export async function lockAccount(sql: Sql, userId: string): Promise<void> {
-  await sql.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-}
-
 async function sessionFor(services: Services, user: User): Promise<SessionReply> {
   const { id, email, disclaimerAcceptedAt, createdAt } = user;
   return {

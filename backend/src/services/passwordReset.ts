@@ -7,9 +7,10 @@ import type { Services } from '.';
 import { Refusal } from '../errors';
 import type { User } from '../generated/client';
 import { later, MINUTE } from '../utils/time';
-import { lockAccount, replacePassword } from './accounts';
+import { replacePassword } from './accounts';
 import { countAttempt, forgetAttempts, limitFailures, limitsFor } from './attempts';
 import { endOtherSessions } from './sessions';
+import { lockAccount } from './sync/account';
 import type { Session } from './tokens';
 
 const LIFE_MINUTES = 30;

@@ -5,7 +5,7 @@ import { LIMITS } from '@care-binder/core/records';
 import type { Services } from '..';
 import { Refusal } from '../../errors';
 import { DAY, later } from '../../utils/time';
-import { lockAccount } from '../accounts';
+import { lockAccount } from '../sync/account';
 
 const TAKE_PLACE = `
   INSERT INTO assistant_calls (id, user_id, at)

@@ -1,6 +1,7 @@
 import type { SyncRecord } from '@care-binder/core/api';
 
 import type { Services } from '..';
+import type { Sql } from '../../db/database';
 import { lookUp } from '../../db/lookUp';
 import { Refusal } from '../../errors';
 import type { Subscription } from '../entitlement';
@@ -41,6 +42,11 @@ export async function readAccount(services: Services, userId: string, ids: strin
   if (bodies?.startsWith('null')) throw new Refusal('too_large');
   const records = JSON.parse(`[${bodies ?? ''}]`) as SyncRecord[];
   return { ...account, records: new Map(records.map((record) => [record.id, record])) };
+}
+
+/** Has the rest of the transaction wait for any other that has locked this account, on any instance. */
+export async function lockAccount(sql: Sql, userId: string): Promise<void> {
+  await sql.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }
 
 /** Another instance wrote to the account between a read and its commit. */

@@ -5,7 +5,7 @@ import type { SyncRecord } from '@care-binder/core/api';
 import type { Services } from '..';
 import type { Sql } from '../../db/database';
 import { batched } from '../../utils/batches';
-import { Overtaken, type Account } from './account';
+import { lockAccount, Overtaken, type Account } from './account';
 
 export interface Write {
   /** They are numbered in this order. */
@@ -93,7 +93,7 @@ export async function commit(
   const isStored = canShare && (await storeWithOthers(db, own).catch(() => false));
   if (!isStored)
     await db.transaction(async (sql) => {
-      await sql.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [account.userId]);
+      await lockAccount(sql, account.userId);
       const [isStoredAlone] = await store(sql, [own]);
       if (!isStoredAlone) throw new Overtaken();
       await alongside?.(sql);
