@@ -2,11 +2,10 @@ import { t } from '@care-binder/core/i18n';
 import { fold } from '@care-binder/core/text';
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/Chip';
 import { Input } from '@/components/Input';
-import { Inline } from '@/components/Stack';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Suggestions } from './Suggestions';
 import { useTypedField } from './useTypedField';
 
 const MOST_SUGGESTIONS = 6;
@@ -30,16 +29,7 @@ export function TagsField({
   return (
     <FieldFrame hint={t('common.form.tagsHint')} {...frame} error={error}>
       <Input ref={ref} label={frame.label} autoCapitalize="none" value={typed} invalid={!!error} onChangeText={type} />
-      <Inline wrap gap="xs">
-        {offered.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            label={suggestion}
-            spokenLabel={t('common.form.use', { suggestion })}
-            onPress={() => type([...chosen, suggestion].join(', '))}
-          />
-        ))}
-      </Inline>
+      <Suggestions offered={offered} onChoose={(tag) => type([...chosen, tag].join(', '))} />
     </FieldFrame>
   );
 }

@@ -1,13 +1,11 @@
-import { t } from '@care-binder/core/i18n';
 import { fold } from '@care-binder/core/text';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Chip } from '@/components/Chip';
 import { Input, type InputProps } from '@/components/Input';
-import { Inline } from '@/components/Stack';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Suggestions } from './Suggestions';
 
 const MOST_SUGGESTIONS = 4;
 
@@ -42,18 +40,7 @@ export function TextField({
   return (
     <FieldFrame label={input.label} hint={hint} optional={optional} error={error?.message}>
       <Input {...input} ref={ref} value={text} invalid={!!error} onChangeText={change} />
-      {offered.length > 0 && (
-        <Inline wrap gap="xs">
-          {offered.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              spokenLabel={t('common.form.use', { suggestion })}
-              onPress={() => change(suggestion)}
-            />
-          ))}
-        </Inline>
-      )}
+      <Suggestions offered={offered} onChoose={change} />
     </FieldFrame>
   );
 }

@@ -60,7 +60,7 @@ export function DocumentActions({ document }: { document: BinderRecord<'document
       />
       <Button
         compact
-        meaning="link"
+        meaning="destructive"
         icon="trash-2"
         label={t('common.delete')}
         onPress={() => deleteWithUndo(document)}
