@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 
 import { html, pagesAndFoot, paperOf, paragraph } from '@care-binder/core/print';
 import { stampFeet } from '@care-binder/core/stamping';
@@ -8,10 +8,14 @@ import { expect, expectAccessible, test } from '../support';
 import { pdfOf, printedPdf, readPdf } from '../support/pdf';
 
 const MARKUP = 'if SpO2 <90% & weight <b <script>alert(1)</script> 100%_';
-// A PDF holds only what the machine has a font for, and a bare Linux has none for Chinese. CI installs one.
-const CHINESE = process.platform !== 'linux' || spawnSync('fc-list', [':lang=zh']).stdout?.length ? ['左乙拉西坦'] : [];
-const SCRIPTS = ['Глюкоза', ...CHINESE, 'دواء', 'José', '🙂'];
+const SCRIPTS = ['Глюкоза', '左乙拉西坦', 'دواء', 'José', '🙂'].filter(hasFont);
 const LONG = `${'Flush the tube slowly. '.repeat(217)}Then END`;
+
+/** A PDF holds only what the machine can draw, and a bare Linux has no font for Chinese or emoji. CI installs them. */
+function hasFont(word: string): boolean {
+  const letters = [...word].map((letter) => letter.codePointAt(0)!.toString(16));
+  return process.platform !== 'linux' || execFileSync('fc-list', [`:charset=${letters.join(' ')}`]).length > 0;
+}
 
 /** A PDF holds right-to-left words in the order that they are drawn, which a reader may or may not turn round. */
 function eitherWay(word: string): RegExp {
@@ -141,7 +145,7 @@ for (const { timezoneId, locale, width } of [
 }
 
 test('the pages of a phone’s PDF are stamped with their numbers and a name in any script', async ({ page }) => {
-  const name = ['Глеб', ...CHINESE.map((word) => word.slice(0, 2))].join(' ');
+  const name = ['Глеб', '左乙'].filter(hasFont).join(' ');
   const { pages, foot } = pagesAndFoot(
     {
       title: 'Plan',
