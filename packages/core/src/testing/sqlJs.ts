@@ -13,6 +13,8 @@ let sqlJs: Promise<SqlJsStatic> | undefined;
 /** Real SQLite, in memory, for tests. */
 export async function sqlJsConnection(file?: Uint8Array): Promise<SqlJsConnection> {
   const database = new (await (sqlJs ??= initSqlJs())).Database(file);
+  // Otherwise a write-ahead log maps shared memory that sql.js never frees, and a long simulation runs out.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
   const prepared = new Map<string, Statement>();
   return {
     exec: async (script) => void database.exec(script),
