@@ -51,7 +51,7 @@ export function databaseOnPool(pool: pg.Pool): Database {
         client.release();
       }
     },
-    requireRoom: async () => {},
+    requireRoom: () => {},
     maintain: async () => {},
     async close() {
       await prisma.$disconnect();

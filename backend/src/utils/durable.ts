@@ -1,4 +1,5 @@
-import { open, readdir, rename, statfs } from 'node:fs/promises';
+import { statfsSync } from 'node:fs';
+import { open, readdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { Refusal } from '../errors';
@@ -32,7 +33,8 @@ export async function moveDurably(from: string, to: string): Promise<void> {
   await flushFolder(dirname(to));
 }
 
-export async function requireRoom(folder: string): Promise<void> {
-  const { bavail, bsize } = await statfs(folder);
+export function requireRoom(folder: string): void {
+  // The call takes microseconds, and a trip to another thread would cost every small write far more.
+  const { bavail, bsize } = statfsSync(folder);
   if (bavail * bsize < RESERVED_BYTES) throw new Refusal('storage_full');
 }

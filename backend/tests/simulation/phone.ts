@@ -53,7 +53,8 @@ export class Phone {
       send: (request) =>
         new Promise((resolve, reject) => {
           this.flight = { request, land: (answer) => (answer instanceof Error ? reject(answer) : resolve(answer)) };
-          this.onRest();
+          // The reply before this request may still be being saved.
+          setImmediate(() => this.onRest());
         }),
     });
   }

@@ -2,11 +2,10 @@
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 
-const { writeSync, fsyncSync } = fs;
+const { writeSync, fsyncSync, statfsSync } = fs;
 const noSpace = () => Object.assign(new Error('No space left'), { code: 'ENOSPC' });
-const { statfs } = fs.promises;
 
-fs.promises.statfs = async (path) => ({ ...(await statfs(path)), ...(fs.existsSync('nearly-full') && { bavail: 1 }) });
+fs.statfsSync = (path) => ({ ...statfsSync(path), ...(fs.existsSync('nearly-full') && { bavail: 1 }) });
 
 fs.writeSync = (descriptor, ...rest) => {
   if (descriptor > 2 && fs.existsSync('full')) throw noSpace();

@@ -37,7 +37,7 @@ export async function withIncomingFile<Result>(
 ): Promise<Result> {
   const folder = incomingFolderOf(config);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  await requireRoom(folder);
+  requireRoom(folder);
 
   const path = join(folder, randomUUID());
   const hash = createHash('sha256');

@@ -53,7 +53,7 @@ export async function push(services: Services, account: Account, judgement: Judg
   const changed = [...judgement.changed.values()];
   if (changed.length === 0) return { counter, mark, settled: 0 };
   // Deleting is how a family makes room.
-  if (changed.some(({ deleted }) => !deleted)) await services.db.requireRoom();
+  if (changed.some(({ deleted }) => !deleted)) services.db.requireRoom();
 
   const conflicts = await newConflicts(services, account, judgement);
   const deletedProfiles = changed.filter(isProfileMarker).map(({ id }) => id);

@@ -1,7 +1,7 @@
 import { jsonOf } from '../api/errors';
 import type { SyncRecord, SyncRequest } from '../api/sync';
 import type { Reading } from './database';
-import { LIMIT } from './sql';
+import { JSON_LIST, LIMIT } from './sql';
 
 /** A place in the order of sending. */
 export interface Position {
@@ -15,6 +15,8 @@ export interface BatchQuery {
   maxBytes: number;
   /** Refused records are retried after the others, from this position on. */
   retriedUpTo: Position;
+  /** The turns of a batch that is on its way. What is read to follow it holds no refused record. */
+  following?: readonly number[];
 }
 
 export interface Batch {
@@ -22,6 +24,8 @@ export interface Batch {
   /** For each change, the outbox turn that names its version. */
   turns: number[];
   bytes: number;
+  /** Whether a limit ended it before every record was tried for the first time. */
+  isCutShort: boolean;
   retriedUpTo: Position;
 }
 
@@ -37,22 +41,28 @@ const WAITING = `SELECT rank, turn, octet_length(body) AS bytes, refusal IS NOT 
 const NOT_WAITING_ON_PROFILE = `NOT (refusal = 'profile_missing'
   AND EXISTS (SELECT 1 FROM outbox AS profile WHERE profile.id = profile_id AND profile.refusal IS NOT NULL))`;
 
-async function waitingRows({ sql }: Reading, { maxRecords, retriedUpTo }: BatchQuery): Promise<WaitingRow[]> {
+async function waitingRows(
+  { sql }: Reading,
+  { maxRecords, retriedUpTo, following }: BatchQuery,
+): Promise<WaitingRow[]> {
+  // One more than fits shows whether any are left.
+  const limit = maxRecords + 1;
   return sql.all<WaitingRow>(
-    `SELECT * FROM (${WAITING} WHERE (refusal IS NOT NULL) = 0 ORDER BY rank, turn ${LIMIT})
+    `SELECT * FROM (${WAITING} WHERE (refusal IS NOT NULL) = 0 AND +turn NOT IN ${JSON_LIST} ORDER BY rank, turn ${LIMIT})
      UNION ALL
      SELECT * FROM (${WAITING} WHERE (refusal IS NOT NULL) = 1 AND (rank, turn) > (?, ?) AND ${NOT_WAITING_ON_PROFILE}
        ORDER BY rank, turn ${LIMIT})
      ${LIMIT}`,
-    [maxRecords, retriedUpTo.rank, retriedUpTo.turn, maxRecords, maxRecords],
+    [JSON.stringify(following ?? []), limit, retriedUpTo.rank, retriedUpTo.turn, following ? 0 : limit, limit],
   );
 }
 
 export async function readBatch(reading: Reading, query: BatchQuery): Promise<Batch> {
   const taken: WaitingRow[] = [];
   let bytes = 0;
-  for (const row of await waitingRows(reading, query)) {
-    if (taken.length > 0 && bytes + row.bytes > query.maxBytes) break;
+  const waiting = await waitingRows(reading, query);
+  for (const row of waiting) {
+    if (taken.length === query.maxRecords || (taken.length > 0 && bytes + row.bytes > query.maxBytes)) break;
     taken.push(row);
     bytes += row.bytes + 1;
   }
@@ -61,6 +71,7 @@ export async function readBatch(reading: Reading, query: BatchQuery): Promise<Ba
     request: { cursor: reading.meta.cursor, changes: [] },
     turns: [],
     bytes,
+    isCutShort: waiting[taken.length]?.refused === 0,
     retriedUpTo: taken.filter(({ refused }) => refused).pop() ?? query.retriedUpTo,
   };
   if (taken.length === 0) return batch;

@@ -23,9 +23,13 @@ export interface SyncEngine {
   subscribe(listener: (status: SyncStatus) => void): () => void;
 }
 
-interface PageAhead {
+/** The next request, which is sent while the reply before it is saved. Dropping it is no worse than losing its reply. */
+interface CallAhead {
   reply: Promise<SyncReply>;
-  fits(request: SyncRequest): boolean;
+  request: SyncRequest;
+  /** Where its changes came from, if it has any. */
+  exchange?: Exchange;
+  owner: number;
 }
 
 export function createSyncEngine({ replica, send, batchRecords = LIMITS.syncChanges }: SyncEngineOptions): SyncEngine {
@@ -59,35 +63,51 @@ export function createSyncEngine({ replica, send, batchRecords = LIMITS.syncChan
     return 'retry';
   }
 
-  /** Asks for the next page while this one is saved. It sends nothing, so it can be dropped unheard. */
-  function fetchAhead(cursor: string): PageAhead {
-    const owner = ownerChanges;
-    const reply = send({ cursor, changes: [] });
+  function callAhead(cursor: string, exchange?: Exchange): CallAhead {
+    const request = { cursor, changes: exchange?.request.changes ?? [] };
+    const reply = send(request);
     reply.catch(() => undefined);
-    return { reply, fits: (request) => owner === ownerChanges && request.cursor === cursor && !request.changes.length };
+    return { reply, request, exchange: exchange && { ...exchange, request }, owner: ownerChanges };
+  }
+
+  /** A page that was asked for early is dropped if an edit has to go first. */
+  function replyTo(request: SyncRequest, early?: CallAhead): Promise<SyncReply> {
+    const isSent =
+      early?.owner === ownerChanges &&
+      early.request.cursor === request.cursor &&
+      early.request.changes.length === request.changes.length;
+    return isSent ? early.reply : send(request);
   }
 
   async function exchangeAll(): Promise<SyncOutcome> {
     let retriedUpTo = { rank: 0, turn: 0 };
     let caughtUp = false;
-    let ahead: PageAhead | undefined;
+    let ahead: CallAhead | undefined;
+    const read = (following?: number[]): Promise<Exchange | null> =>
+      replica.nextExchange({ maxRecords: batchRecords, maxBytes, retriedUpTo, following });
     for (;;) {
       const owner = ownerChanges;
-      const exchange = await replica.nextExchange({ maxRecords: batchRecords, maxBytes, retriedUpTo });
-      if (!exchange) return 'unowned';
-      if (caughtUp && exchange.request.changes.length === 0) return 'synced';
-      caughtUp = false;
-      const fetched = ahead?.fits(exchange.request) ? ahead.reply : undefined;
+      const early = ahead?.owner === owner ? ahead : undefined;
       ahead = undefined;
+      const exchange = early?.exchange ?? (await read());
+      if (!exchange) return 'unowned';
+      const { changes } = exchange.request;
+      if (caughtUp && changes.length === 0) return 'synced';
+      caughtUp = false;
       let reply: SyncReply;
+      let following: Exchange | null;
       try {
-        reply = await (fetched ?? send(exchange.request));
+        [reply, following] = await Promise.all([
+          replyTo(exchange.request, early),
+          exchange.isCutShort ? read(exchange.turns) : null,
+        ]);
       } catch (error) {
         // An answer meant for the previous owner says nothing about this one.
         if (owner === ownerChanges && (await recover(exchange, error)) === 'skip') retriedUpTo = exchange.retriedUpTo;
         continue;
       }
-      const next = reply.more && exchange.request.changes.length === 0 ? fetchAhead(reply.cursor) : undefined;
+      const hasNext = following ? following.turns.length > 0 : reply.more && changes.length === 0;
+      const next = hasNext && owner === ownerChanges ? callAhead(reply.cursor, following ?? undefined) : undefined;
       if (!(await exchange.save(reply))) continue;
       ahead = next;
       await reportProgress(NO_TROUBLE);

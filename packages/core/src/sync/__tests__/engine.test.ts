@@ -11,10 +11,10 @@ function storedAll({ changes }, more = false) {
   return { results, changes: [], cursor: 'c', more, serverTime: '2027-01-06T10:00:00.000Z' };
 }
 
-async function deviceSending(answer) {
+async function deviceSending(answer, batchRecords?) {
   const device = await deviceWithProfile();
   const send = vi.fn(async (request) => answer(request));
-  return { ...device, send, engine: createSyncEngine({ replica: device.replica, send }) };
+  return { ...device, send, engine: createSyncEngine({ replica: device.replica, send, batchRecords }) };
 }
 
 /** A server whose first answer waits for the test. */
@@ -87,4 +87,43 @@ test('each page is asked for once, and an edit made between pages goes with the 
   await device.engine.sync();
   const asked = device.send.mock.calls.map(([{ cursor, changes }]) => `${cursor}:${changes.length}`);
   expect(asked).toEqual(['c:0', '1:0', '2:0', '2:1', '3:0']);
+});
+
+/** A profile and four medications, which go two to a call. `answer` also gets the number of the call. */
+async function deviceWithThreeBatches(answer) {
+  const device = await deviceSending(async (request) => {
+    const call = device.send.mock.calls.length;
+    await new Promise((travelled) => setTimeout(travelled));
+    return { ...storedAll(request), cursor: `after ${call}`, ...(await answer(call, device)) };
+  }, 2);
+  for (const name of 'ABCD') await device.add('medication', { ...KEPPRA, name });
+  const sent = () =>
+    device.send.mock.calls.map(([{ cursor, changes }]) => [cursor, ...changes.map(({ data }) => data.name)]);
+  return { ...device, sent };
+}
+
+test('a long push sends each record once, with the cursor of the reply before', async () => {
+  const { engine, replica, profile, sent } = await deviceWithThreeBatches(() => undefined);
+  expect(await engine.sync()).toBe('synced');
+  expect(sent()).toEqual([
+    [null, profile.data.name, 'A'],
+    ['after 1', 'B', 'C'],
+    ['after 2', 'D'],
+  ]);
+  expect(await replica.pendingCount()).toBe(0);
+});
+
+test('a batch that was read ahead is never sent for the next owner', async () => {
+  const { engine, sent } = await deviceWithThreeBatches(async (call, { replica }) => {
+    if (call === 1) await replica.wipe().then(() => replica.claim({ ...OWNER, userId: 'next' }));
+  });
+  await engine.sync();
+  expect(sent().slice(1)).toEqual([[null]]);
+});
+
+test('when a reply cannot be saved, the reply to the call sent ahead does not move the cursor past it', async () => {
+  const { engine, replica, nextExchange } = await deviceWithThreeBatches((call) => call === 1 && { changes: [null] });
+  expect(await engine.sync()).toBe('failed');
+  await new Promise((arrived) => setTimeout(arrived, 10));
+  expect([(await nextExchange()).request.cursor, await replica.pendingCount()]).toEqual([null, 5]);
 });
