@@ -1,5 +1,5 @@
-import type { CalendarDate } from '@care-binder/core/dates';
-import { EMERGENCY_KINDS } from '@care-binder/core/records';
+import type { CalendarDate, Instant } from '@care-binder/core/dates';
+import { EMERGENCY_KINDS, type Kind } from '@care-binder/core/records';
 import type { RecordList } from '@care-binder/core/store';
 import { readVisitSheet, type VisitSheet } from '@care-binder/core/summaries';
 import {
@@ -45,16 +45,23 @@ export function questionsQuery({ profileId, id }: Visit): UseQueryOptions<Record
   return recordsQuery(profileId, 'question', { where: { visitId: id } });
 }
 
+/** An answer that rests on the time of day is read again each time that its screen opens. */
+function queryAsOfNow<Answer>(
+  kinds: readonly Kind[],
+  key: readonly unknown[],
+  read: (now: Instant) => Promise<Answer>,
+): UseQueryOptions<Answer> {
+  return { ...binderQuery(kinds, key, () => read(new Date().toISOString())), refetchOnMount: 'always' };
+}
+
 export function previousVisitQuery(visit: Visit, today: CalendarDate): UseQueryOptions<Visit | null> {
   const { provider, contactId, startsAt } = visit.data;
-  return binderQuery(['visit'], ['previousVisit', visit.id, provider, contactId, startsAt, today], () =>
-    previousVisitOf(binder, visit, new Date().toISOString()),
+  return queryAsOfNow(['visit'], ['previousVisit', visit.id, provider, contactId, startsAt, today], (now) =>
+    previousVisitOf(binder, visit, now),
   );
 }
 
 export function sheetQuery(visitId: string, today: CalendarDate): UseQueryOptions<VisitSheet | null> {
   const kinds = [...EMERGENCY_KINDS, 'visit', 'question', 'document', 'journalEntry'] as const;
-  return binderQuery(kinds, ['visitSheet', visitId, today], () =>
-    readVisitSheet(binder, visitId, new Date().toISOString()),
-  );
+  return queryAsOfNow(kinds, ['visitSheet', visitId, today], (now) => readVisitSheet(binder, visitId, now));
 }

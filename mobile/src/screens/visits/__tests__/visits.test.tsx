@@ -117,3 +117,14 @@ test('a visit sheet that was read ahead is dropped when a question changes', asy
   await press('Visit sheet for Dr. Patel');
   expect(await screen.findByText('Can he fly?')).toBeOnTheScreen();
 });
+
+test('a visit sheet that was read ahead is read again as it opens, since the time has moved on', async () => {
+  await open('binder');
+  await waitFor(() => expect(sheetReadAhead()).toBeDefined(), { timeout: 10_000 });
+  const get = jest.spyOn(binder, 'get');
+
+  await press('Visit sheet for Dr. Patel');
+
+  await waitFor(() => expect(get).toHaveBeenCalledWith('visit', visitId));
+  get.mockRestore();
+});
