@@ -19,6 +19,6 @@ test('a carebinder link opens that binder, and not the list', async () => {
   await renderApp({ changes: [profile('Sam'), profile('Ada', id)], path: `/profiles/${id}/binder` });
 
   expect(await screen.findByRole('tab', { name: /Binder/ })).toBeOnTheScreen();
-  expect(screen.getAllByText(/Ada/)).not.toHaveLength(0);
+  expect(await screen.findAllByText(/Ada/)).not.toHaveLength(0);
   expect(screen.queryByText('Sam')).toBeNull();
 });
