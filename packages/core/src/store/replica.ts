@@ -11,6 +11,8 @@ import { STATE } from './rows';
 
 /** A batch, and the three ways that it can end. Each does nothing if the binder was reset after the batch was read. */
 export interface Exchange extends Batch {
+  /** Whether anything was edited or discarded on this device since the batch was read. */
+  isOutdated(): boolean;
   /** Resolves to whether the reply was saved. */
   save(reply: SyncReply): Promise<boolean>;
   refuse(code: string): Promise<void>;
@@ -47,6 +49,8 @@ export function createReplica(database: Database, author: Author): Replica {
   const ownerListeners = new Set<() => void>();
   // Raised whenever a reply that is still on its way would no longer fit what the device holds.
   let generation = 0;
+  let edits = 0;
+  database.onChange((_, source) => (edits += Number(source === 'edit')));
 
   async function count(statement: string): Promise<number> {
     const [row] = await database.read(({ sql }) => sql.all<{ total: number | null }>(statement));
@@ -62,7 +66,7 @@ export function createReplica(database: Database, author: Author): Replica {
   }
 
   function exchangeOf(batch: Batch): Exchange {
-    const readIn = generation;
+    const [readIn, editsBefore] = [generation, edits];
     const end = (task: (transaction: Transaction) => Promise<void>): Promise<boolean> =>
       database.write('sync', async (transaction) => {
         if (readIn !== generation) return false;
@@ -71,6 +75,7 @@ export function createReplica(database: Database, author: Author): Replica {
       });
     return {
       ...batch,
+      isOutdated: () => readIn !== generation || editsBefore !== edits,
       save: (reply) => end((transaction) => saveReply(transaction, author, batch, reply)),
       async refuse(code) {
         const results = batch.request.changes.map(({ id }) => ({ id, status: 'refused' as const, code }));

@@ -106,6 +106,8 @@ export function createSyncEngine({ replica, send, batchRecords = LIMITS.syncChan
         if (owner === ownerChanges && (await recover(exchange, error)) === 'skip') retriedUpTo = exchange.retriedUpTo;
         continue;
       }
+      // It may hold a value that has since been corrected.
+      if (following?.isOutdated()) following = null;
       const hasNext = following ? following.turns.length > 0 : reply.more && changes.length === 0;
       const next = hasNext && owner === ownerChanges ? callAhead(reply.cursor, following ?? undefined) : undefined;
       if (!(await exchange.save(reply))) continue;

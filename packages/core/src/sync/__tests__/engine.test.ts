@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 
 import { createSyncEngine } from '..';
 import { OfflineError, RefusedError } from '../../api';
+import { update } from '../../records';
 import { deviceWithProfile, KEPPRA, OWNER } from '../../store/__tests__/fixtures';
 
 // What the engine does with a real server's answers is told in backend/tests/devices.
@@ -111,6 +112,18 @@ test('a long push sends each record once, with the cursor of the reply before', 
     ['after 2', 'D'],
   ]);
   expect(await replica.pendingCount()).toBe(0);
+});
+
+test('a value that is corrected while an earlier batch is out never leaves the device', async () => {
+  const { engine, sent } = await deviceWithThreeBatches(async (call, { binder, profile }) => {
+    const [typo] = (await binder.list(profile.id, 'medication', { where: { name: 'B' } })).records;
+    if (call === 1) await binder.write([update(typo, { name: 'Corrected' })]);
+  });
+  await engine.sync();
+  expect(sent().slice(1)).toEqual([
+    ['after 1', 'C', 'D'],
+    ['after 2', 'Corrected'],
+  ]);
 });
 
 test('a batch that was read ahead is never sent for the next owner', async () => {
