@@ -12,6 +12,7 @@ const notAPort = 'must be a number from 0 to 65535';
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an address that starts with https:// or http://' });
 const folder = z.string().transform((path) => resolve(path));
 const commaList = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
+const hasAtSigns = (list: string[]): boolean => list.every((each) => each.includes('@'));
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
 
@@ -43,7 +44,12 @@ const settings = z.object({
       ),
     ])
     .optional(),
-  SIGNUP: z.union([z.literal('open'), commaList.pipe(z.array(email))], 'must be open, or a list of emails').optional(),
+  SIGNUP: z
+    .union(
+      [z.literal('open'), commaList.refine(hasAtSigns, { abort: true }).pipe(z.array(email))],
+      'must be open, or a list of emails',
+    )
+    .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtps:// or smtp://' }).optional(),
   MAIL_FROM: z.string().optional(),
   BILLING: z.enum(BILLING_MODES, 'must be local or operator').optional(),

@@ -47,7 +47,7 @@ test.each([
   [{ TRUST_PROXY: 'true' }, 'SIGNUP is needed'],
   [{ DATABASE_URL: 'postgresql://localhost/binder' }, 'TOKEN_SECRET is needed'],
   [{ PORT: 'eighty' }, 'PORT must be a number'],
-  [{ SIGNUP: 'everyone' }, 'SIGNUP'],
+  [{ SIGNUP: 'everyone' }, 'SIGNUP must be open, or a list of emails'],
   [{ TRUST_PROXY: 'my proxy', SIGNUP: 'open' }, 'TRUST_PROXY must be true'],
 ])('the settings %j are refused with their cause', (settings, cause) => {
   expect(() => parseConfig(settings)).toThrow(cause);

@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 
 import { Command } from 'commander';
 
@@ -9,6 +8,7 @@ import { runTask } from '../control/runTask';
 import { OperatorError } from '../errors';
 import { withArchive, type Manifest } from '../services/backup/archive';
 import { restore } from '../services/backup/restore';
+import { configOfExistingData } from './existingData';
 
 function describe({ accounts, records, files }: Manifest['counts']): string {
   return `Accounts: ${accounts}. Records: ${records}. Files: ${files}.`;
@@ -18,14 +18,12 @@ export const backupCommand = new Command('backup')
   .description('Write the database and the files to one archive, also while the server runs')
   .argument('<file>', 'a ZIP file that does not exist yet')
   .action(async (file: string) => {
-    const config = parseConfig(process.env);
-    // A scheduled job with the wrong folder would otherwise report success on an empty server.
-    if (!config.DATABASE_URL && !existsSync(join(config.DATA_DIR, 'database')))
-      throw new OperatorError(`There is no data in ${config.DATA_DIR}. Set DATA_DIR as the server has it.`);
-
     const path = resolve(file);
-    const counts = await runTask(config, 'backUp', { path });
+    const counts = await runTask(configOfExistingData(), 'backUp', { path });
     console.log(`Wrote and verified ${path}. ${describe(counts)}`);
+    // A scheduled job with the wrong database would otherwise look healthy.
+    if (counts.accounts === 0)
+      throw new OperatorError('The backup is empty. Set DATA_DIR and DATABASE_URL as the server has them.');
     if (counts.missingFiles > 0)
       throw new OperatorError(`Files left out because they are missing or damaged in storage: ${counts.missingFiles}.`);
   });

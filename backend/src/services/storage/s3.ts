@@ -49,8 +49,9 @@ export async function openS3Store({ S3_URL, S3_REGION, S3_ACCESS_KEY, S3_SECRET_
   };
 
   // A wrong setting should stop the start, and not the first upload.
-  await store.open(randomUUID()).catch((error: Error) => {
-    throw new OperatorError(`The bucket at S3_URL cannot be used: ${codesOf(error)[0] ?? error.message}`);
-  });
+  const answer = await client
+    .fetch(addressOf(randomUUID()))
+    .then(problemIn, (error: Error) => codesOf(error)[0] ?? error.message);
+  if (answer !== 'NoSuchKey') throw new OperatorError(`The bucket at S3_URL cannot be used: ${answer}`);
   return store;
 }
