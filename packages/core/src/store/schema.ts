@@ -5,14 +5,14 @@ import type { Meta } from './meta';
 import { MIGRATIONS } from './migrations';
 import { loadRecords, saveRecords, STATE } from './rows';
 
-/** Raise this when a sort key, a facet or the folding of text changes. A change of fields is noticed by itself. */
-const INDEX_REVISION = 1;
+/** Raise a kind's, from 1, when its sort key, facet or search text changes. A change of fields is noticed by itself. */
+const INDEX_REVISIONS: Partial<Record<Kind, number>> = { allergy: 2, contact: 2, insurance: 2, medication: 2 };
 const REINDEX_PAGE = 2000;
 
 function shapeOf(kind: Kind): string {
   const fields = Object.entries<Field>(definitionOf(kind).fields);
   return [
-    INDEX_REVISION,
+    INDEX_REVISIONS[kind] ?? 1,
     ...fields.map(([name, { type, optional, choices = [] }]) => `${name}${optional ? '?' : ':'}${type}(${choices})`),
   ].join(' ');
 }

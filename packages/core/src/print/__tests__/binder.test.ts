@@ -39,7 +39,9 @@ const family = binderWith(records.map(({ kind, id, profileId, data }) => create(
 it('holds everything that was typed when every section is ticked', async () => {
   const { title, markup } = await printed(await family, { profileId: profileIds[0] });
   const typed = records.flatMap(({ kind, data }) =>
-    searchableValues(kind, data).filter(({ field }) => field !== 'phone' && !(kind === 'profile' && field === 'name')),
+    searchableValues(kind, data).filter(
+      ({ field }) => !['phone', 'severity'].includes(field) && !(kind === 'profile' && field === 'name'),
+    ),
   );
   expect(typed.length).toBeGreaterThan(500);
   expect(typed.filter(({ text }) => !markup.includes(html`${text}`.markup))).toEqual([]);

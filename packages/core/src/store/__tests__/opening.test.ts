@@ -22,7 +22,7 @@ test('a database saved by the first release opens with everything in it', async 
   expect(allergy).toMatchObject({ records: [{ data: { substance: 'Penicillin' } }], unreadable: 0 });
   expect(medication.records).toMatchObject([{ data: { name: 'Keppra', dose: '3 mL' } }]);
   expect(conflict.records).toMatchObject([{ data: { lostData: { dose: '5 mL' } } }]);
-  expect(await binder.search(sam.id, 'jose', 5)).toMatchObject([{ kind: 'contact' }]);
+  expect(await binder.search(sam.id, 'jose 555-0142', 5)).toMatchObject([{ kind: 'contact' }]);
   expect(await binder.facetCounts(sam.id, 'document')).toEqual({ lab: 1 });
   expect(await fileStates().all()).toMatchObject([{ synced: true, document: { data: { title: 'Blood count' } } }]);
   expect(await replica.refused(5)).toMatchObject([{ title: 'Ada (invented)', refusal: 'subscription_required' }]);

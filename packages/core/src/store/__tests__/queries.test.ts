@@ -79,6 +79,24 @@ test('search ignores case and accents, needs every word, and treats symbols as t
   expect(await found(Array.from({ length: 5000 }, (_, index) => `w${index}`).join(' '))).toEqual([]);
 });
 
+test.each([
+  ['555-0142', 'contact'],
+  ['(206) 555-0142', 'contact'],
+  ['206-555-0142', 'contact'],
+  ['206.555.0142', 'contact'],
+  ['+1 206 555 0142', 'contact'],
+  ['02079460018', 'insurance'],
+  ['rescue', 'medication'],
+  ['Severe', 'allergy'],
+])('a search for "%s" finds the %s', async (text, kind) => {
+  const { binder, profile, add } = await deviceWithProfile();
+  await add('contact', { name: 'Dana', role: 'doctor', phone: '+12065550142' });
+  await add('insurance', { carrier: 'Evergreen', memberId: 'A', phone: '+442079460018' });
+  await add('medication', { ...KEPPRA, use: 'rescue' });
+  await add('allergy', { substance: 'Peanut', severity: 'severe' });
+  expect(await binder.search(profile.id, text, 1)).toMatchObject([{ kind }]);
+});
+
 test('suggestions come from every profile, most used first', async () => {
   const { binder, add } = await deviceWithProfile();
   const sibling = await add('profile', { name: 'Ada', dateOfBirth: '2021-05-01' });
