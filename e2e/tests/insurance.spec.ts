@@ -94,3 +94,18 @@ test('plans are grouped by their dates, and the front desk leaves out those that
   await documents.tap('Save');
   await expect(documents.form.errors).toHaveCount(1);
 });
+
+test('a plan that starts after the primary one ends is primary too', async ({
+  account,
+  device,
+  documents,
+  page,
+  sam,
+}) => {
+  await account.add(sam, 'insurance', { carrier: 'Evergreen', memberId: '1', rank: 'primary', endsOn: '2090-12-31' });
+  await device.sync();
+  await page.goto(`/profiles/${sam}/form/insurance`);
+  await expect(page.getByRole('radio', { name: 'Secondary' })).toBeChecked();
+  await documents.form.fill({ 'Coverage starts': '1 January 2091' });
+  await expect(page.getByRole('radio', { name: 'Primary' })).toBeChecked();
+});

@@ -110,3 +110,16 @@ test('a sibling’s binder is two taps away and shows nothing of the first', asy
   await expect(binder.row('Allergies')).toContainText('Allergies not recorded');
   await expect(binder.text('Penicillin')).toBeHidden();
 });
+
+test("a new weight shows today's date, and a corrected one can keep its own", async ({ account, device, page }) => {
+  const sam = await account.addProfile({ weightKg: 2, weighedOn: '2020-06-01' });
+  const { form } = new BinderPage(page);
+  await device.signIn(account);
+  await form.button('Edit Sam').click();
+  await form.fill({ Weight: '20 kg' });
+  await expect(form.box('Weighed on')).toHaveValue(/^\d+ \w+ (?!2020)\d+$/);
+  await form.save({ 'Weighed on': '1 June 2020' });
+  await expect
+    .poll(async () => (await account.record(sam)).data)
+    .toMatchObject({ weightKg: 20, weighedOn: '2020-06-01' });
+});

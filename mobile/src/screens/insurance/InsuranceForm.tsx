@@ -1,14 +1,16 @@
 import { calendarDateOf } from '@care-binder/core/dates';
 import { t } from '@care-binder/core/i18n';
 import { CARD_FIELDS, CARD_SIDES, nextRank } from '@care-binder/core/insurance';
-import type { Change, RecordData } from '@care-binder/core/records';
+import type { BinderRecord, Change, RecordData } from '@care-binder/core/records';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { SectionLabel } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { createDocument, draftOf } from '@/files/drafts';
 import { fieldsOf } from '@/forms/RecordField';
 import { RecordForm, type KindFormProps } from '@/forms/RecordForm';
+import { useSuggestedValue } from '@/forms/useSuggestedValue';
 import { useRecords } from '@/hooks/useBinder';
 import { useToday } from '@/stores/clock';
 
@@ -27,6 +29,14 @@ function cardDocuments(profileId: string, plan: RecordData<'insurance'>): Change
   });
 }
 
+/** Next year's plan takes the rank that will be free when it starts. */
+function NewRank({ plans }: { plans: BinderRecord<'insurance'>[] }): ReactElement {
+  const startsOn: unknown = useWatch({ name: 'startsOn' });
+  const today = useToday();
+  useSuggestedValue('rank', nextRank(plans, typeof startsOn === 'string' && startsOn > today ? startsOn : today));
+  return <Field name="rank" />;
+}
+
 export function InsuranceForm(props: KindFormProps<'insurance'>): ReactElement {
   const { profileId, record, preset } = props;
   const { data, isPending } = useRecords(profileId, 'insurance');
@@ -43,7 +53,9 @@ export function InsuranceForm(props: KindFormProps<'insurance'>): ReactElement {
       <Field name="carrier" remember autoCapitalize="words" autoFocus={!record} />
       <Field name="memberId" autoCapitalize="characters" />
       <Field name="groupId" autoCapitalize="characters" />
-      <Field name="rank" />
+      <Field name="startsOn" />
+      <Field name="endsOn" hint={t('insurance.form.endsOnHint')} />
+      {record ? <Field name="rank" /> : <NewRank plans={plans} />}
       <Field name="planName" autoCapitalize="words" />
       <Field name="subscriber" remember autoCapitalize="words" hint={t('insurance.form.subscriberHint')} />
       <SectionLabel>{t('insurance.form.card')}</SectionLabel>
@@ -56,8 +68,6 @@ export function InsuranceForm(props: KindFormProps<'insurance'>): ReactElement {
       <SectionLabel>{t('insurance.form.contact')}</SectionLabel>
       <Field name="phone" />
       <Field name="extension" inputMode="numeric" />
-      <Field name="startsOn" />
-      <Field name="endsOn" hint={t('insurance.form.endsOnHint')} />
       <Field name="notes" />
     </RecordForm>
   );

@@ -1,14 +1,18 @@
 import { calendarDateOf } from '@care-binder/core/dates';
 import { t } from '@care-binder/core/i18n';
 import { withWeightDated } from '@care-binder/core/profiles';
+import type { RecordData } from '@care-binder/core/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { SectionLabel } from '@/components/Card';
 import { fieldsOf } from '@/forms/RecordField';
 import { RecordForm, type KindFormProps } from '@/forms/RecordForm';
+import { useSuggestedValue } from '@/forms/useSuggestedValue';
 import type { ScreenProps } from '@/navigation/types';
+import { useToday } from '@/stores/clock';
 
 import { photoChanges, ProfilePhotoField } from '../documents/ProfilePhotoField';
 
@@ -23,6 +27,14 @@ function Basics({ isNew }: { isNew?: boolean }): ReactElement {
       <Field name="weightKg" />
     </>
   );
+}
+
+/** A new weight never carries the date of the old one unless that is typed again. */
+function WeighedOn({ before }: { before?: RecordData<'profile'> }): ReactElement {
+  const isSame = (useWatch({ name: 'weightKg' }) ?? undefined) === before?.weightKg;
+  const today = useToday();
+  useSuggestedValue('weighedOn', isSame ? (before?.weighedOn ?? null) : today);
+  return <Field name="weighedOn" hint={t('binder.profile.weighedOnHint')} />;
 }
 
 /** Asks for little, since the set-up that follows asks for the rest. */
@@ -59,7 +71,7 @@ export function ProfileForm(props: KindFormProps<'profile'>): ReactElement {
       complete={(entered) => withWeightDated(entered, record?.data, calendarDateOf(new Date()))}
     >
       <Basics />
-      <Field name="weighedOn" hint={t('binder.profile.weighedOnHint')} />
+      <WeighedOn before={record?.data} />
       <Field name="bloodType" autoCapitalize="characters" suggestions={BLOOD_TYPES} />
       {record && <ProfilePhotoField profile={record} />}
       <SectionLabel>{t('binder.profile.forResponders')}</SectionLabel>

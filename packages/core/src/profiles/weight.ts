@@ -3,10 +3,9 @@ import type { RecordData } from '../records';
 
 type Weighing = Pick<RecordData<'profile'>, 'weightKg' | 'weighedOn'>;
 
-/** A new weight is today's unless another day is given, so that it never carries the date of the old one. */
+/** A new weight with no date is today's, and a date with no weight is dropped. */
 export function withWeightDated(entered: Weighing, before: Weighing | undefined, today: CalendarDate): Weighing {
   const { weightKg, weighedOn } = entered;
   if (weightKg === undefined) return { weightKg, weighedOn: undefined };
-  const needsDate = weightKg !== before?.weightKg && (!weighedOn || weighedOn === before?.weighedOn);
-  return { weightKg, weighedOn: needsDate ? today : weighedOn };
+  return { weightKg, weighedOn: weighedOn ?? (weightKg === before?.weightKg ? undefined : today) };
 }

@@ -11,9 +11,9 @@ test('an empty list is "none" only once confirmed, and an allergy overrides the 
   expect(allergyStanding({ ...sam, noKnownAllergies: true }, 1)).toBe('listed');
 });
 
-test('a new weight never keeps the date of the old one', () => {
+test('a new weight is dated today unless a day is given', () => {
   const before = { weightKg: 20, weighedOn: '2026-06-01' };
-  expect(withWeightDated({ ...before, weightKg: 21 }, before, today).weighedOn).toBe(today);
+  expect(withWeightDated({ weightKg: 21 }, before, today).weighedOn).toBe(today);
   expect(withWeightDated({ weightKg: 21, weighedOn: '2027-01-02' }, before, today).weighedOn).toBe('2027-01-02');
   expect(withWeightDated(before, before, today).weighedOn).toBe('2026-06-01');
   expect(withWeightDated({ weighedOn: '2026-06-01' }, before, today).weighedOn).toBeUndefined();
