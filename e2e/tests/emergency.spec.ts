@@ -104,7 +104,7 @@ test('the usual family’s essentials show without scrolling, and the rest follo
 
   await expect(emergency.heading('Maya Okafor (invented)')).toBeInViewport({ ratio: 1 });
   for (const text of [
-    /^Born .* years$/,
+    /^Born .*\syears$/,
     /kg \(.*\slb\)/,
     /^Weighed/,
     'O+',
@@ -183,4 +183,15 @@ test('an unreadable record, a doubled medication and a conflict are flagged, on 
     expect(words.match(/Listed more than once/g)).toHaveLength(2);
   }
   await expectAccessible(page);
+});
+
+test('the Emergency tab opens at its top, wherever it was left', async ({ account, device, page }) => {
+  const { profileIds } = await account.addFamily();
+  await device.signIn(account);
+  const emergency = new EmergencyPage(page);
+  await emergency.openTab(profileIds[0]!);
+  await emergency.text(/^This copy last synced/).scrollIntoViewIfNeeded();
+  await expect(emergency.text('Blood type')).not.toBeInViewport();
+  for (const name of ['Binder', 'Emergency']) await page.getByRole('tab', { name }).click();
+  await expect(emergency.text('Blood type')).toBeInViewport();
 });

@@ -36,10 +36,15 @@ test('steps are added, reordered, edited, deleted and brought back, and Emergenc
   await emergency.tap('Undo');
   await expect(emergency.row('2. Lay him')).toBeVisible();
 
+  await emergency.openRows('2. Lay him');
+  await form.fill({ Situation: 'Long seizure' });
+  await expect(page.getByRole('checkbox', { name: 'Rename it for all 2 steps' })).toBeChecked();
+  await form.save();
+
   await emergency.tap('Back');
   await expect
     .poll(() => emergency.words())
-    .toMatch(/Tube out\s+1\.\s+Put in the spare\s+Seizure\s+1\.\s+Note the time\s+2\.\s+Lay him/);
+    .toMatch(/Tube out\s+1\.\s+Put in the spare\s+Long seizure\s+1\.\s+Note the time\s+2\.\s+Lay him/);
 });
 
 test('a step of 301 characters is refused with its text kept, and one of 300 is printed whole', async ({

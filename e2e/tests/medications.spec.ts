@@ -43,12 +43,34 @@ test('a change from a later day waits for that day, and cancelling it lets the o
   await expect(binder.form.errors).toContainText('Choose today or a later day');
   await binder.form.save({ Starting: 'tomorrow' });
   await binder.tap('Back');
-  await expect(binder.row('Baclofen')).toHaveText([/5\smg.*Last day/, /2\.5\smg.*Starts/]);
+  await expect(binder.row('Baclofen')).toHaveText([/5\smg.*This dose through/, /2\.5\smg.*Starts/]);
 
   await binder.row('Baclofen').last().click();
   await binder.tap('Cancel this change');
   await expect(binder.row('Baclofen')).toHaveCount(1);
-  await expect(binder.row('Baclofen')).not.toContainText('Last day');
+  await expect(binder.row('Baclofen')).not.toContainText('This dose through');
+});
+
+test('deleting a mistaken new dose asks, and makes the one before current again', async ({ binder }) => {
+  await binder.openRows('Baclofen');
+  await binder.tap('Change dose');
+  await binder.form.save({ Dose: '75 mg' });
+  await binder.tap('Delete');
+  await expect(binder.text(/makes 5\smg · Twice a day current again/)).toBeVisible();
+  await binder.tap('Delete and go back');
+  await expect(binder.row('Baclofen')).toHaveText([/^Baclofen5\smg · Twice a day\W*$/]);
+});
+
+test('Emergency names a planned dose, and a review edits it without starting it early', async ({ binder, page }) => {
+  await binder.tap('Review list', 'Change dose of Baclofen');
+  await binder.form.save({ Dose: '7 mg', Starting: '1 March 2091' });
+  await binder.tap('Edit planned dose of Baclofen');
+  await binder.form.save({ Dose: '7.5 mg' });
+  await binder.tap('Back', 'Back');
+  await page.getByRole('tab', { name: 'Emergency' }).click();
+  await expect(binder.text('This dose through 28 Feb 2091')).toBeVisible();
+  await expect(binder.text(/^From 1 Mar 2091: 7\.5\smg/)).toBeVisible();
+  await expect(binder.text(/^Dose: 5\smg/)).toBeVisible();
 });
 
 test('a stopped medication moves to Past, and can be started again', async ({ binder }) => {

@@ -26,10 +26,8 @@ export function Checkbox({ label, hint, checked, onChange }: CheckboxProps): Rea
         {checked && <Icon name="check" size={18} color="onAction" />}
       </View>
       <View style={styles.words}>
-        <Text variant="title" weight="600">
-          {label}
-        </Text>
-        {!!hint && <Text variant="caption">{hint}</Text>}
+        <Text variant="title">{label}</Text>
+        {!!hint && <Text variant="detail">{hint}</Text>}
       </View>
     </Pressable>
   );

@@ -1,11 +1,12 @@
 import { t } from '@care-binder/core/i18n';
-import { createElement, type ReactElement } from 'react';
+import { createElement, useEffect, type ReactElement } from 'react';
 
 import { CrashGuard } from '@/components/CrashGuard';
 import { OverTabBar } from '@/components/Screen';
 import { useRecord } from '@/hooks/useBinder';
 import { createTabNavigator } from '@/platform/navigators';
 import { MissingRecord } from '@/screens/records/MissingRecord';
+import { withdrawAction } from '@/stores/toast';
 
 import { allAreas } from './areas';
 import { TAB_ICONS, TabBar } from './TabBar';
@@ -16,6 +17,7 @@ const Tabs = createTabNavigator<TabParams>();
 export function ProfileTabs({ route }: ScreenProps<'Profile'>): ReactElement {
   const { profileId } = route.params;
   const profile = useRecord('profile', profileId);
+  useEffect(() => withdrawAction, [profileId]);
   if (profile.data === null) return <MissingRecord kind="profile" query={profile} />;
 
   // The key drops every tab's state when the child changes, so that nothing of a sibling's stays on screen.

@@ -35,7 +35,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               key={name}
               role="tab"
               aria-selected={isChosen}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
             >
               <View style={[styles.pill, isChosen && (isEmergency ? styles.chosenEmergency : styles.chosen)]}>

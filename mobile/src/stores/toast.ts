@@ -13,6 +13,11 @@ export function toast(text: string, action?: ToastMessage['action']): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+/** An Undo names no child, so it must not follow the caregiver out of that child's binder. */
+export function withdrawAction(): void {
+  if (useToast.getState().current?.action) dismissToast();
+}
+
 export function dismissToast(): void {
   useToast.setState({ current: undefined });
 }

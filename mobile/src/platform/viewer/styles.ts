@@ -5,7 +5,7 @@ import { colors, radius, space, TAP_SIZE } from '@/constants/theme';
 export const CONTROLS_HEIGHT = TAP_SIZE + space.md;
 
 export const styles = {
-  viewer: { position: 'absolute', inset: 0, font: '700 15px system-ui, sans-serif', color: colors.body },
+  viewer: { position: 'absolute', inset: 0, font: '700 15px Nunito, system-ui, sans-serif', color: colors.body },
   waiting: { margin: space.section, textAlign: 'center' },
   // A scroll bar that came and went would change the width that decides whether it is needed.
   scroller: {

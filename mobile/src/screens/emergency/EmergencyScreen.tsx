@@ -1,7 +1,8 @@
 import { t } from '@care-binder/core/i18n';
 import { emergencySummary } from '@care-binder/core/summaries';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useMemo, useRef, type ReactElement } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useFocusEffect, useIsFocused, useNavigation, type ParamListBase } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { EmergencyBanner } from '@/components/EmergencyBanner';
@@ -33,6 +34,13 @@ function Emergency({ profileId }: { profileId: string | null }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   useFocusEffect(keepAwake);
   useHoldScreen(useIsFocused());
+
+  // Whoever is handed the phone must see the name and the allergies first, wherever the tab was left.
+  const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
+  useEffect(
+    () => navigation.addListener('tabPress', () => scrollRef.current?.scrollTo({ y: 0, animated: false })),
+    [navigation],
+  );
 
   // After a failed read the last answer may be out of date, so it is not shown.
   const records = query.isError ? undefined : query.data;

@@ -9,20 +9,21 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
-import { useSnapshot } from '@/hooks/useBinder';
+import { useKeyFacts } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ScreenProps } from '@/navigation/types';
 import { useToday } from '@/stores/clock';
 import { useSyncStatus } from '@/stores/syncStatus';
 
 import { MissingRecord } from '../records/MissingRecord';
+import { OpenConflicts } from '../sync/Disputes';
 import { DeskPlan } from './DeskPlan';
 import { useShownAtDesk } from './useShownAtDesk';
 
 export function FrontDeskScreen({ route }: ScreenProps<'FrontDesk'>): ReactElement {
   const { profileId } = route.params;
   const { add } = useRecordLinks();
-  const query = useSnapshot(profileId, ['profile', 'insurance']);
+  const query = useKeyFacts(profileId);
   const today = useToday();
   const hasArrived = useSyncStatus(({ firstSyncDone }) => firstSyncDone);
   useShownAtDesk();
@@ -35,6 +36,7 @@ export function FrontDeskScreen({ route }: ScreenProps<'FrontDesk'>): ReactEleme
   return (
     <Screen header={<Header title={t('insurance.frontDesk.title')} subtitle={joinParts(profile.name, born)} />}>
       <ReadState query={query} unreadable={unreadable} />
+      <OpenConflicts profileId={profileId} about={({ recordKind }) => recordKind === 'insurance'} />
       {current.map((plan) => (
         <DeskPlan key={plan.id} plan={plan} />
       ))}

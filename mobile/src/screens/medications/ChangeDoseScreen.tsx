@@ -1,8 +1,17 @@
-import { calendarDateOf } from '@care-binder/core/dates';
+import { calendarDateOf, type CalendarDate } from '@care-binder/core/dates';
 import { formatDate, joinParts } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
-import { changeDose, dosingOf, openEntries, overtakenBy, type Medication } from '@care-binder/core/medications';
+import {
+  changeDose,
+  dosingOf,
+  dosingWithStrength,
+  openEntries,
+  overtakenBy,
+  timingOf,
+  type Medication,
+} from '@care-binder/core/medications';
 import { problemsOf, type Problems, type RecordData } from '@care-binder/core/records';
+import { sameJson } from '@care-binder/core/sync';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -16,6 +25,7 @@ import { useLeave } from '@/hooks/useLeave';
 import { newId, saveWithUndo } from '@/hooks/writes';
 import type { ScreenProps } from '@/navigation/types';
 import { useToday } from '@/stores/clock';
+import { confirm } from '@/stores/confirm';
 
 import { MissingRecord } from '../records/MissingRecord';
 import { useOpenedRecord } from '../records/useOpenedRecord';
@@ -42,6 +52,16 @@ export function ChangeDoseScreen({ route, navigation }: ScreenProps<'ChangeDose'
   return <ChangeDoseForm medication={record} history={history ?? []} afterSave={showEntry} />;
 }
 
+function askToOverrule(open: Medication[], today: CalendarDate): Promise<boolean> {
+  const dosing = open.map(({ data }) => joinParts(dosingWithStrength(data), timingOf(data, today))).join('; ');
+  return confirm({
+    title: t('medications.change.meanwhile'),
+    message: dosing ? t('medications.change.meanwhileNow', { dosing }) : t('medications.change.meanwhileEnded'),
+    confirmLabel: t('medications.change.meanwhileConfirm'),
+    destructive: true,
+  });
+}
+
 interface ChangeDoseFormProps {
   medication: Medication;
   history: Medication[];
@@ -56,6 +76,7 @@ function ChangeDoseForm({
   const today = useToday();
   const { data: profile } = useRecord('profile', profileId);
   const [id] = useState(newId);
+  const [historyAtOpening] = useState(history);
   const [lastOpen] = useState(() => openEntries(history, today).at(-1));
   // A course keeps its last day through a change of dose.
   const [defaultValues] = useState(() =>
@@ -75,7 +96,9 @@ function ChangeDoseForm({
   const form = useForm({ defaultValues, resolver: resolverOf(check) });
   const from = useWatch({ control: form.control, name: 'startDate' });
 
-  function write(values: FormValues): Promise<boolean> {
+  async function write(values: FormValues): Promise<boolean> {
+    const [seen, stored] = [historyAtOpening, history].map((entries) => entries.map(({ data }) => data));
+    if (!sameJson(seen, stored) && !(await askToOverrule(openEntries(history, today), today))) return false;
     const { changes, undo } = changeDose(
       history,
       { id, profileId, data: toData(values) as RecordData<'medication'> },

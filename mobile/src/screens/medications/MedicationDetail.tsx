@@ -1,10 +1,10 @@
 import { t } from '@care-binder/core/i18n';
 import {
-  cancelPlannedChange,
   dosingOf,
   isCurrent,
   medicationStatus,
   openEntries,
+  rivalsOf,
   timingOf,
   waitingOn,
   type Medication,
@@ -17,13 +17,13 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { saveWithUndo } from '@/hooks/writes';
 import { useToday } from '@/stores/clock';
 
 import { RecordCard, RecordDetail } from '../records/RecordDetail';
 import { askToStop } from './askToStop';
 import { MedicationHistory } from './MedicationHistory';
 import { useHistory } from './useHistory';
+import { withdraw } from './withdraw';
 
 export function MedicationDetail({ record }: { record: Medication }): ReactElement {
   const { profileId, id, data } = record;
@@ -33,18 +33,13 @@ export function MedicationDetail({ record }: { record: Medication }): ReactEleme
   const status = medicationStatus(data, today);
   const current = history?.find((entry) => isCurrent(entry, today));
   const isFinished = history && openEntries(history, today).length === 0;
-  const before = history && waitingOn(record, history, today);
+  const isPlannedChange = !!history && !!waitingOn(record, history, today);
+  const hasRival = status === 'current' && rivalsOf(record, history ?? [], today).length > 0;
   const changeDose = (): void => navigation.navigate('ChangeDose', { profileId, id });
 
-  const cancelChange =
-    before &&
-    ((): Promise<boolean> => {
-      const { changes, undo } = cancelPlannedChange(record, before, history);
-      return saveWithUndo(changes, undo, t('medications.change.cancelled'));
-    });
-
   return (
-    <RecordDetail record={record} onDelete={cancelChange}>
+    <RecordDetail record={record} linked={history} onDelete={() => withdraw(record)}>
+      {hasRival && <Notice text={t('medications.doubled')} />}
       {status === 'past' && current && (
         <Notice text={t('medications.history.superseded', { dosing: dosingOf(current.data) })} />
       )}
@@ -57,13 +52,18 @@ export function MedicationDetail({ record }: { record: Medication }): ReactEleme
           tone={status === 'past' ? 'attention' : 'info'}
         />
         <Inline wrap>
-          {cancelChange && (
-            <Button compact meaning="secondary" label={t('medications.change.cancel')} onPress={cancelChange} />
+          {isPlannedChange && (
+            <Button
+              compact
+              meaning="secondary"
+              label={t('medications.change.cancel')}
+              onPress={() => withdraw(record)}
+            />
           )}
           {status === 'current' && (
             <Button compact icon="repeat" label={t('medications.change.title')} onPress={changeDose} />
           )}
-          {status === 'current' && (
+          {status !== 'past' && !isPlannedChange && (
             <Button
               compact
               meaning="secondary"

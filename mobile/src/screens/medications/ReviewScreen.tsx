@@ -2,15 +2,13 @@ import { kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { doubledEntries, isCurrent, openEntries, type Medication } from '@care-binder/core/medications';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListScreen } from '@/components/List';
 import { ReadState } from '@/components/ReadState';
-import { Inline, Stack } from '@/components/Stack';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { space } from '@/constants/theme';
 import { useLeaveGuard } from '@/forms/useLeaveGuard';
 import { useRecords } from '@/hooks/useBinder';
 import { useLeave } from '@/hooks/useLeave';
@@ -21,14 +19,16 @@ import { useToday } from '@/stores/clock';
 import { toast } from '@/stores/toast';
 
 import { ProfileHeader } from '../records/ProfileHeader';
-import { askToStop } from './askToStop';
+import { DisputeMark, OpenConflicts, useDisputed } from '../sync/Disputes';
 import { MedicationRow } from './MedicationRow';
+import { ReviewChoices } from './ReviewChoices';
 
-export function ReviewScreen({ route, navigation }: ScreenProps<'ReviewMedications'>): ReactElement {
+export function ReviewScreen({ route }: ScreenProps<'ReviewMedications'>): ReactElement {
   const { profileId } = route.params;
   const today = useToday();
   const { add } = useRecordLinks();
   const leave = useLeave();
+  const disputed = useDisputed(profileId);
   const query = useRecords(profileId, 'medication');
   const medications = openEntries(query.data?.records ?? [], today);
   const doubled = doubledEntries(medications.filter((medication) => isCurrent(medication, today)));
@@ -48,40 +48,16 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'ReviewMedicatio
   }
 
   function renderMedication({ item: medication }: { item: Medication }): ReactElement {
-    const {
-      id,
-      updatedAt,
-      data: { name },
-    } = medication;
-    const checked = isChecked(medication);
-    const state = checked ? 'checked' : 'unchanged';
+    const { id, updatedAt } = medication;
     return (
       <Card flush>
         <MedicationRow medication={medication} isDoubled={doubled.has(id)} />
-        <Inline wrap gap="xs" style={styles.actions}>
-          <Button
-            compact
-            meaning={checked ? 'primary' : 'secondary'}
-            icon={checked ? 'check' : undefined}
-            label={t(`medications.review.${state}`)}
-            spokenLabel={t(`medications.review.${state}Named`, { name })}
-            onPress={() => setCheckedVersions({ ...checkedVersions, [id]: checked ? undefined : updatedAt })}
-          />
-          <Button
-            compact
-            meaning="link"
-            label={t('medications.change.title')}
-            spokenLabel={t('medications.review.changeNamed', { name })}
-            onPress={() => navigation.navigate('ChangeDose', { profileId, id })}
-          />
-          <Button
-            compact
-            meaning="link"
-            label={t('medications.stop.action')}
-            spokenLabel={t('medications.stop.named', { name })}
-            onPress={() => askToStop(medication)}
-          />
-        </Inline>
+        {disputed.has(id) && <DisputeMark />}
+        <ReviewChoices
+          medication={medication}
+          checked={isChecked(medication)}
+          onCheck={(checked) => setCheckedVersions({ ...checkedVersions, [id]: checked ? updatedAt : undefined })}
+        />
       </Card>
     );
   }
@@ -101,6 +77,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'ReviewMedicatio
       ListHeaderComponent={
         <Stack>
           <ReadState query={query} unreadable={query.data?.unreadable} />
+          <OpenConflicts profileId={profileId} about={({ recordKind }) => recordKind === 'medication'} />
           <Text color="muted">{t('medications.review.intro')}</Text>
         </Stack>
       }
@@ -115,7 +92,3 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'ReviewMedicatio
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: space.md, paddingBottom: space.md },
-});

@@ -7,6 +7,7 @@ import { MedicationDetail } from './MedicationDetail';
 import { MedicationForm } from './MedicationForm';
 import { MedicationsScreen } from './MedicationsScreen';
 import { ReviewScreen } from './ReviewScreen';
+import { RivalsCard } from './RivalsCard';
 
 export interface MedicationsParams {
   ChangeDose: { profileId: string; id: string };
@@ -21,5 +22,6 @@ export const medicationsArea: Area<MedicationsParams> = {
   kinds: {
     medication: { section: () => MedicationsScreen, detail: () => MedicationDetail, form: () => MedicationForm },
   },
+  binderCards: [() => RivalsCard],
   readAhead: () => queryClient.prefetchQuery(recentQuery('medication')),
 };

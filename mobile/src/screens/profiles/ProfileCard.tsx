@@ -60,15 +60,17 @@ function AllergyCount({ profile }: { profile: BinderRecord<'profile'> }): ReactE
 
   const count = allergies.records.length + allergies.unreadable;
   const standing = allergyStanding(profile.data, count);
-  if (standing !== 'listed')
+  const isDisputed = data.conflict.records.some((conflict) => conflict.data.recordKind === 'allergy');
+  if (standing !== 'listed' && !isDisputed)
     return <Badge tone={standing === 'none' ? 'quiet' : 'attention'} label={t(`binder.allergies.${standing}`)} />;
 
   const severe = allergies.records.filter(({ data }) => data.severity === 'severe').length;
   const label = joinParts(
-    t('binder.allergies.count', { count }),
+    count > 0 && t('binder.allergies.count', { count }),
     severe > 0 && t('binder.allergies.severeCount', { count: severe }),
+    isDisputed && t('binder.allergies.disputed'),
   );
-  return <Badge tone={severe > 0 ? 'emergency' : 'info'} icon="alert-triangle" label={label} />;
+  return <Badge tone={severe > 0 || isDisputed ? 'emergency' : 'info'} icon="alert-triangle" label={label} />;
 }
 
 const styles = StyleSheet.create({

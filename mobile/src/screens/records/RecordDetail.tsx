@@ -4,22 +4,24 @@ import { titleOf, type BinderRecord } from '@care-binder/core/records';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card, Group } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { ReadState } from '@/components/ReadState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useRecord, useRecords } from '@/hooks/useBinder';
+import { useRecord } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { deleteWithUndo } from '@/hooks/writes';
 import { viewsOf } from '@/navigation/areas';
 import { useSettings } from '@/stores/settings';
 
-import { ConflictRow } from '../sync/ConflictRow';
+import { OpenConflicts } from '../sync/Disputes';
 import { ProfileHeader } from './ProfileHeader';
 
 interface RecordDetailProps {
   record: BinderRecord;
+  /** The records whose conflicts concern this one, if not itself alone. */
+  linked?: readonly BinderRecord[];
   /** In the place of the plain delete. */
   onDelete?: () => unknown;
   /** In the place of the card that lists every field. */
@@ -29,12 +31,12 @@ interface RecordDetailProps {
 /** The frame of a record's page: Edit above, Delete below. */
 export function RecordDetail({
   record,
+  linked = [record],
   onDelete = () => deleteWithUndo(record),
   children,
 }: RecordDetailProps): ReactElement {
   const { edit } = useRecordLinks();
   const query = useRecord(record.kind, record.id);
-  const conflicts = useRecords(record.profileId, 'conflict', { facet: record.id });
   return (
     <Screen
       header={
@@ -46,11 +48,7 @@ export function RecordDetail({
       }
     >
       {query.isError && <ReadState query={query} />}
-      <Group>
-        {conflicts.data?.records.map((conflict) => (
-          <ConflictRow key={conflict.id} conflict={conflict} />
-        ))}
-      </Group>
+      <OpenConflicts profileId={record.profileId} about={({ recordId }) => linked.some(({ id }) => id === recordId)} />
       {children ?? <RecordCard record={record} />}
       <Button meaning="destructive" icon="trash-2" label={t('common.delete')} onPress={onDelete} />
     </Screen>

@@ -13,6 +13,7 @@ import { useRecords } from '@/hooks/useBinder';
 import { useRecordLinks } from '@/hooks/useRecordLinks';
 import { useSyncStatus } from '@/stores/syncStatus';
 
+import { DisputeMark, OpenConflicts, useDisputed } from '../sync/Disputes';
 import { ProfileHeader } from './ProfileHeader';
 
 export interface RecordGroup<K extends Kind> {
@@ -41,6 +42,7 @@ export function RecordSection<K extends Kind>({
   empty,
 }: RecordSectionProps<K>): ReactElement {
   const query = useRecords(profileId, kind);
+  const disputed = useDisputed(profileId);
   const { add } = useRecordLinks();
   const isWhole = useSyncStatus(({ firstSyncDone }) => firstSyncDone) && query.data?.unreadable === 0;
   const records = query.data?.records ?? [];
@@ -57,9 +59,10 @@ export function RecordSection<K extends Kind>({
       data={items}
       keyExtractor={({ record }) => record.id}
       ListHeaderComponent={
-        isWhole && !query.isError && (isEmpty || !intro) ? null : (
+        isWhole && !query.isError && disputed.size === 0 && (isEmpty || !intro) ? null : (
           <Stack>
             <ReadState query={query} unreadable={query.data?.unreadable} />
+            <OpenConflicts profileId={profileId} about={({ recordKind }) => recordKind === kind} />
             {records.length > 0 && intro}
           </Stack>
         )
@@ -75,7 +78,10 @@ export function RecordSection<K extends Kind>({
       renderItem={({ item: { record, label } }) => (
         <Stack gap="sm">
           {!!label && <SectionLabel>{label}</SectionLabel>}
-          <Card flush>{row(record)}</Card>
+          <Card flush>
+            {row(record)}
+            {disputed.has(record.id) && <DisputeMark />}
+          </Card>
         </Stack>
       )}
     />

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/Row';
 import { kindIcons } from '@/constants/kindIcons';
+import { useSession } from '@/stores/session';
 
 import { useConflictSides } from './useConflictSides';
 
@@ -17,6 +18,9 @@ interface ConflictRowProps {
 
 export function ConflictRow({ conflict, person }: ConflictRowProps): ReactElement {
   const navigation = useNavigation();
+  // The front desk also opens after a session has ended, when the conflict's own screen does not.
+  const isSignedIn = useSession(({ status }) => status === 'signedIn');
+  const open = (): void => navigation.navigate('Conflict', { profileId: conflict.profileId, conflictId: conflict.id });
   const { name } = useConflictSides(conflict);
   return (
     <Row
@@ -24,7 +28,7 @@ export function ConflictRow({ conflict, person }: ConflictRowProps): ReactElemen
       tone="attention"
       title={t('sync.conflict.title')}
       subtitle={joinParts(person, name)}
-      onPress={() => navigation.navigate('Conflict', { profileId: conflict.profileId, conflictId: conflict.id })}
+      onPress={isSignedIn ? open : undefined}
     />
   );
 }

@@ -14,6 +14,7 @@ import { saveWithUndo } from '@/hooks/writes';
 import type { ScreenProps } from '@/navigation/types';
 import { useSyncStatus } from '@/stores/syncStatus';
 
+import { LinkedEntries } from '../medications/LinkedEntries';
 import { ProfileHeader } from '../records/ProfileHeader';
 import { useConflictSides } from './useConflictSides';
 import { Versions } from './Versions';
@@ -41,6 +42,7 @@ function Decision({ conflict }: { conflict: BinderRecord<'conflict'> }): ReactEl
       </Text>
       <Text>{t('sync.conflict.intro')}</Text>
       <Versions sides={sides}>
+        {conflict.data.recordKind === 'medication' && <LinkedEntries conflict={conflict} />}
         {restore && (
           <Button
             meaning="secondary"

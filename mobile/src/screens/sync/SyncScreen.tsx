@@ -30,15 +30,15 @@ export function SyncScreen(): ReactElement {
   return (
     <Screen header={<Header title={t('sync.title')} />}>
       {waiting && <SyncSummary waiting={waiting} />}
+      {refused.length > 0 && <SectionLabel>{t('sync.refused.title')}</SectionLabel>}
+      {refused.map((record) => (
+        <RefusedCard key={record.id} record={record} />
+      ))}
       <Group label={t('sync.conflict.list')}>
         {conflicts.map((conflict) => (
           <ConflictRow key={conflict.id} conflict={conflict} person={personOf(conflict.profileId)} />
         ))}
       </Group>
-      {refused.length > 0 && <SectionLabel>{t('sync.refused.title')}</SectionLabel>}
-      {refused.map((record) => (
-        <RefusedCard key={record.id} record={record} />
-      ))}
       <Group label={t('sync.waiting.title')}>
         {listed.map(({ id, kind, title, profileId, deleted, updatedAt }) => (
           <Row

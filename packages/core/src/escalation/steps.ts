@@ -51,3 +51,11 @@ export function moveStep({ steps }: Situation, index: number, by: -1 | 1): Chang
 export function moveSituation(situations: readonly Situation[], index: number, by: -1 | 1): Change[] {
   return arrange(swapped(situations, index, index + by).flatMap(({ steps }) => steps));
 }
+
+/** The other steps of this one's situation, if a new name for it would part them. A move to an existing one does not count. */
+export function stepsLeftBehind(step: Step, name: string | undefined, all: readonly Step[]): Step[] {
+  const inSituation = (situation = ''): Step[] =>
+    all.filter(({ data }) => fold(data.situation ?? '') === fold(situation));
+  if (!name || !step.data.situation || inSituation(name).length > 0) return [];
+  return inSituation(step.data.situation).filter(({ id }) => id !== step.id);
+}

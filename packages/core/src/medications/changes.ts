@@ -1,16 +1,12 @@
 import { calendarDateOf, shiftDate, type CalendarDate, type Instant } from '../dates';
 import { create, remove, replace, revert, update, type Change, type RecordData } from '../records';
-import { medicationStatus, type Medication } from './status';
+import { openEntries, rivalsOf } from './history';
+import { isCurrent, lastDayOf, medicationStatus, type Medication } from './status';
 
 /** Changes, with the changes that take them back. */
 export interface Undoable {
   changes: Change[];
   undo: Change[];
-}
-
-/** The current entry and those planned after it. */
-export function openEntries(history: readonly Medication[], today: CalendarDate): Medication[] {
-  return history.filter(({ data }) => medicationStatus(data, today) !== 'past');
 }
 
 function amend(
@@ -23,9 +19,12 @@ function amend(
   };
 }
 
-/** Planned doses are called off too, or the medication would come back by itself. */
-export function stopMedication(history: readonly Medication[], now: Instant): Undoable {
-  return amend(openEntries(history, calendarDateOf(now)), () => ({ stoppedAt: now }));
+/** Planned doses are called off too, or the medication would come back by itself. The entry's rivals carry on. */
+export function stopMedication(entry: Medication, history: readonly Medication[], now: Instant): Undoable {
+  const today = calendarDateOf(now);
+  const rivals = rivalsOf(entry, history, today);
+  const own = openEntries(history, today).filter((each) => !rivals.includes(each));
+  return amend(own, () => ({ stoppedAt: now }));
 }
 
 /** The planned entries that a change from this day would call off. */
@@ -72,15 +71,31 @@ export function waitingOn(
   return openEntries(history, today).find(({ data }) => data.endDate === shiftDate(startDate, -1));
 }
 
-/** Without a planned change the dose before it carries on, instead of ending unnoticed. */
-export function cancelPlannedChange(planned: Medication, before: Medication, history: readonly Medication[]): Undoable {
-  const extended = amend([before], () => ({ endDate: planned.data.endDate }));
+/** The entry that ended, or will end, only to make way for this open one. */
+export function displacedBy(
+  entry: Medication,
+  history: readonly Medication[],
+  today: CalendarDate,
+): Medication | undefined {
+  if (!isCurrent(entry, today)) return waitingOn(entry, history, today);
+  const { startDate, replacesId } = entry.data;
+  const before = history.find(({ id }) => id === replacesId);
+  if (!before || !startDate || rivalsOf(entry, history, today).length > 0) return undefined;
+  const handover = before.data.stoppedAt ? startDate : shiftDate(startDate, -1);
+  return lastDayOf(before.data) === handover ? before : undefined;
+}
+
+/** Deletes an entry and closes the gap in the history. The dose that it displaced carries on, instead of ending unnoticed. */
+export function withdrawEntry(entry: Medication, history: readonly Medication[], today: CalendarDate): Undoable {
+  const displaced = displacedBy(entry, history, today);
+  const resumed = amend(displaced ? [displaced] : [], () => ({ endDate: entry.data.endDate, stoppedAt: undefined }));
+  const replacesId = displaced?.id ?? entry.data.replacesId;
   const relinked = amend(
-    history.filter(({ data }) => data.replacesId === planned.id),
-    () => ({ replacesId: before.id }),
+    history.filter(({ data }) => replacesId && data.replacesId === entry.id),
+    () => ({ replacesId }),
   );
   return {
-    changes: [remove(planned), ...extended.changes, ...relinked.changes],
-    undo: [replace(planned), ...extended.undo, ...relinked.undo],
+    changes: [remove(entry), ...resumed.changes, ...relinked.changes],
+    undo: [replace(entry), ...resumed.undo, ...relinked.undo],
   };
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { lastDayOf, type Medication } from './status';
+import { doubledEntries, isCurrent, lastDayOf, medicationStatus, type Medication } from './status';
 
 /** Every entry that dose changes link to this one, oldest first. */
 export function historyOf(medication: Medication, all: readonly Medication[]): Medication[] {
@@ -20,4 +20,23 @@ export function historyOf(medication: Medication, all: readonly Medication[]): M
 /** On the day of a change both entries are listed, since either dose may have been given. */
 export function givenOn(day: CalendarDate, history: readonly Medication[]): Medication[] {
   return history.filter(({ data }) => (data.startDate ?? day) <= day && day <= (lastDayOf(data) ?? day));
+}
+
+/** The current entry and those planned after it. */
+export function openEntries(history: readonly Medication[], today: CalendarDate): Medication[] {
+  return history.filter(({ data }) => medicationStatus(data, today) !== 'past');
+}
+
+/** The other current entries and the doses planned after them, as when two devices each changed the dose. */
+export function rivalsOf(entry: Medication, history: readonly Medication[], today: CalendarDate): Medication[] {
+  const rivals = new Set(history.filter((other) => other.id !== entry.id && isCurrent(other, today)));
+  for (const { id } of rivals)
+    for (const other of history) if (other.data.replacesId === id && other.id !== entry.id) rivals.add(other);
+  return openEntries([...rivals], today);
+}
+
+/** Current entries that have a rival. Those that only share a name may be a morning and an evening dose. */
+export function withRivals(all: readonly Medication[], today: CalendarDate): Medication[] {
+  const doubled = doubledEntries(all.filter((entry) => isCurrent(entry, today)));
+  return all.filter((entry) => doubled.has(entry.id) && rivalsOf(entry, historyOf(entry, all), today).length > 0);
 }

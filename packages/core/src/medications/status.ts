@@ -1,5 +1,6 @@
 import { calendarDateOf, type CalendarDate } from '../dates';
 import { joinParts } from '../format';
+import { t } from '../i18n';
 import type { BinderRecord, RecordData } from '../records';
 import { fold } from '../text';
 
@@ -36,6 +37,11 @@ export function neverStarted(data: MedicationData): boolean {
 /** "2.5 mL · G-tube · Twice a day" */
 export function dosingOf({ dose, route, frequency }: MedicationData): string {
   return joinParts(dose, route, frequency);
+}
+
+/** What tells one entry of a medication from another. */
+export function dosingWithStrength(data: MedicationData): string {
+  return joinParts(dosingOf(data), data.strength && t('emergency.medications.strength', { strength: data.strength }));
 }
 
 /** The ids of current entries that share a name, or that both continue one earlier entry. */

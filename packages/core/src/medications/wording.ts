@@ -6,7 +6,7 @@ import { lastDayOf, medicationStatus, neverStarted } from './status';
 
 type MedicationData = RecordData<'medication'>;
 
-/** What a list must say beside an entry that is not simply ongoing: "Starts 12 Jan", "Last day 3 Feb", "Stopped 1 Jan". */
+/** What a list must say beside an entry that is not simply ongoing: "Starts 12 Jan" or "Stopped 1 Jan". */
 export function timingOf(data: MedicationData, today: CalendarDate): string | undefined {
   const status = medicationStatus(data, today);
   const lastDay = lastDayOf(data);

@@ -72,7 +72,7 @@ function insurance({ insurance: plans }: EmergencySummary): Html {
     const { carrier, planName, memberId } = entry.data;
     return [
       paragraph(line(strong(carrier), planName, t('emergency.insurance.member', { id: memberId }))),
-      cautionsOf(entry),
+      entry.cautions.map((caution) => warning(line(carrier, caution))),
     ];
   });
   return listingSection(kindLabel('insurance', 'many'), plans, lines);

@@ -52,7 +52,7 @@ export function list(items: readonly Content[], { numbered = false } = {}): Html
       </ul>`;
 }
 
-/** `widths` are percentages. Without them the columns share the page equally. */
+/** `widths` are percentages; without them the columns are equal. A cell past the last column goes under its row. */
 export function table(
   headings: readonly Content[],
   rows: readonly (readonly Content[])[],
@@ -62,21 +62,27 @@ export function table(
   const head = headings.map(
     (heading, index) => html`<th style="width:${widths[index] ?? 100 / headings.length}%">${heading}</th>`,
   );
-  const body = rows.map(
-    (cells) =>
-      html`<tr>
-        ${cells.map((cell) => html`<td>${cell}</td>`)}
-      </tr>`,
-  );
+  const body = rows.map((cells) => {
+    const under = cells.slice(headings.length);
+    return html`<tbody>
+      <tr>
+        ${cells.slice(0, headings.length).map((cell) => html`<td>${cell}</td>`)}
+      </tr>
+      ${
+        isThere(under) &&
+        html`<tr>
+          <td colspan="${headings.length}">${under}</td>
+        </tr>`
+      }
+    </tbody>`;
+  });
   return html`<table>
     <thead>
       <tr>
         ${head}
       </tr>
     </thead>
-    <tbody>
-      ${body}
-    </tbody>
+    ${body}
   </table>`;
 }
 

@@ -17,13 +17,13 @@ table { width: 100%; table-layout: fixed; border-spacing: 0; }
 th, td { padding: 1.5pt 8pt 1.5pt 0; vertical-align: top; }
 thead th { font-size: 8.5pt; vertical-align: bottom; }
 th h3 { margin: 3pt 0 0; }
-thead + tbody td { border-top: 0.5pt solid #888; }
+thead ~ tbody tr:first-child td { border-top: 0.5pt solid #888; }
 td p { margin: 0; }
-tr, li, .together, footer { break-inside: avoid; }
+thead ~ tbody, tr, li, .together, footer { break-inside: avoid; }
 header { margin-bottom: 6pt; }
 header .title { display: flex; justify-content: space-between; gap: 12pt; }
 header .born { font-size: 12pt; }
-footer { break-before: avoid; margin-top: 10pt; padding-top: 4pt; border-top: 0.5pt solid; font-size: 8pt; }
+footer { orphans: 9; margin-top: 10pt; padding-top: 4pt; border-top: 0.5pt solid; font-size: 8pt; }
 .facts tr { break-inside: auto; }
 .facts th { width: 25%; font-weight: normal; color: #333; }
 .facts th, .facts td { padding-top: 1pt; padding-bottom: 1pt; }

@@ -1,11 +1,12 @@
 import type { CalendarDate } from '../dates';
+import { choiceLabel, joinParts } from '../format';
 import { t } from '../i18n';
 import { coverageOf } from '../insurance';
-import { doubledEntries, medicationStatus } from '../medications';
-import { allergyStanding, medicationStanding } from '../profiles';
+import { allergyStanding } from '../profiles';
 import type { EMERGENCY_KINDS, RecordData } from '../records';
 import type { Snapshot } from '../store';
 import { entryOf, listingOf, type Entry, type Listing } from './listing';
+import { medicationListing, type MedicationListing } from './medications';
 
 export type EmergencyRecords = Snapshot<(typeof EMERGENCY_KINDS)[number]>;
 
@@ -23,7 +24,7 @@ export interface EmergencySummary {
   allergies: Listing<'allergy'>;
   diagnoses: CriticalListing<'diagnosis'>;
   equipment: CriticalListing<'equipment'>;
-  medications: Listing<'medication'>;
+  medications: MedicationListing;
   steps: Listing<'escalationStep'>;
   contacts: Listing<'contact'>;
   insurance: Listing<'insurance'>;
@@ -51,23 +52,9 @@ function criticalListing<K extends 'diagnosis' | 'equipment'>(
 function allergyListing(records: EmergencyRecords, profile?: RecordData<'profile'>): Listing<'allergy'> {
   const isNone = profile && allergyStanding(profile, 0) === 'none';
   return listingOf('allergy', records.allergy, records.conflict.records, {
+    essentials: ({ severity, reaction }) => joinParts(choiceLabel(severity), reaction),
     whenEmpty: t(`binder.allergies.${isNone ? 'none' : 'notRecorded'}`),
   });
-}
-
-function medicationListing(
-  records: EmergencyRecords,
-  today: CalendarDate,
-  profile?: RecordData<'profile'>,
-): Listing<'medication'> {
-  const isNone = profile && medicationStanding(profile, 0) === 'none';
-  const listing = listingOf('medication', records.medication, records.conflict.records, {
-    belongs: (data) => medicationStatus(data, today) === 'current',
-    whenEmpty: t(`emergency.medications.${isNone ? 'none' : 'notRecorded'}`),
-  });
-  const doubled = doubledEntries(listing.entries);
-  for (const { id, cautions } of listing.entries) if (doubled.has(id)) cautions.push(t('emergency.cautions.doubled'));
-  return listing;
 }
 
 /** `records` are one profile's, each kind in its own order. */

@@ -3,6 +3,7 @@ import { choiceLabel, fieldLabel, formatDate } from '../format';
 import { t } from '../i18n';
 import { CONTACT_ROLES, type Kind, type RecordData } from '../records';
 import type { Entry } from './listing';
+import type { MedicationEntry } from './medications';
 
 // The screen and the page both take their groups and words from here, so that they cannot disagree.
 
@@ -15,7 +16,9 @@ function filled<Group extends { entries: unknown[] }>(groups: Group[]): Group[] 
   return groups.filter(({ entries }) => entries.length > 0);
 }
 
-export function medicationsByUse(all: Entry<'medication'>[]): (EntryGroup<'medication'> & { isRescue: boolean })[] {
+export function medicationsByUse(
+  all: MedicationEntry[],
+): { label: string; isRescue: boolean; entries: MedicationEntry[] }[] {
   return filled(
     (['rescue', 'daily', 'asNeeded'] as const).map((use) => ({
       // An entry with no use is grouped with the daily ones, but may be weekly.
@@ -51,14 +54,6 @@ export function reviewNote(profile?: RecordData<'profile'>): string {
   return date
     ? t('emergency.medications.reviewed', { date: formatDate(date) })
     : t('emergency.medications.neverReviewed');
-}
-
-export function medicationRemarks({ purpose, endDate, notes }: RecordData<'medication'>): string[] {
-  return [
-    purpose && t('emergency.medications.purpose', { purpose }),
-    endDate && t('emergency.medications.until', { date: formatDate(endDate) }),
-    notes,
-  ].filter((remark): remark is string => !!remark);
 }
 
 export function conditionRemarks({ kind, data }: Entry<'diagnosis'> | Entry<'equipment'>): string[] {

@@ -5,3 +5,4 @@ export * from './emergencyWording';
 export * from './listing';
 export * from './trends';
 export * from './visitSheet';
+export * from './medications';

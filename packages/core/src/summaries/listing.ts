@@ -1,3 +1,4 @@
+import { joinParts } from '../format';
 import { t } from '../i18n';
 import { isReadable, titleOf, type BinderRecord, type Kind, type RecordData } from '../records';
 import type { RecordList } from '../store';
@@ -22,6 +23,8 @@ export function entryOf<K extends Kind>(record: BinderRecord<K>, conflicts: Conf
 
 interface ListingRules<K extends Kind> {
   belongs?: (data: RecordData<K>) => boolean;
+  /** What must be said beside the title of a record that is only named. */
+  essentials?: (data: RecordData<K>) => string;
   whenEmpty?: string;
 }
 
@@ -30,14 +33,15 @@ export function listingOf<K extends Kind>(
   kind: K,
   { records, unreadable }: RecordList<K>,
   conflicts: Conflicts,
-  { belongs = () => true, whenEmpty }: ListingRules<K> = {},
+  { belongs = () => true, essentials, whenEmpty }: ListingRules<K> = {},
 ): Listing<K> {
   const entries = records.filter(({ data }) => belongs(data)).map((record) => entryOf(record, conflicts));
   const warnings = new Set(unreadable > 0 ? [t('common.unreadable', { count: unreadable })] : []);
   for (const { recordKind, recordId, lostData } of conflicts.map(({ data }) => data)) {
     if (recordKind !== kind || entries.some(({ id }) => id === recordId)) continue;
-    if (isReadable(kind, lostData) && belongs(lostData))
-      warnings.add(t('emergency.cautions.unlisted', { title: titleOf({ kind, data: lostData }) }));
+    if (!isReadable(kind, lostData) || !belongs(lostData)) continue;
+    const title = joinParts(titleOf({ kind, data: lostData }), essentials?.(lostData));
+    warnings.add(t('emergency.cautions.unlisted', { title }));
   }
   return { entries, warnings: [...warnings], whenEmpty: entries.length + warnings.size > 0 ? undefined : whenEmpty };
 }

@@ -16,6 +16,7 @@ import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ProfileHeader } from '../../records/ProfileHeader';
+import { DisputeMark, useDisputed } from '../../sync/Disputes';
 import { SearchResult } from './SearchResult';
 import { useSearch, type SearchAnswer } from './useSearch';
 
@@ -33,7 +34,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
         </>
       }
     >
-      {query.data && <Results answer={query.data} onMore={showMore} />}
+      {query.data && <Results profileId={profileId} answer={query.data} onMore={showMore} />}
     </Frame>
   );
 }
@@ -44,14 +45,15 @@ interface Item {
   leadsToMore: boolean;
 }
 
-/** Drawn only when an answer arrives, so that typing never waits for the list. */
-const Results = memo(function Results({
-  answer,
-  onMore,
-}: {
+interface ResultsProps {
+  profileId: string;
   answer: SearchAnswer;
   onMore: (kind: Kind) => void;
-}): ReactElement {
+}
+
+/** Drawn only when an answer arrives, so that typing never waits for the list. */
+const Results = memo(function Results({ profileId, answer, onMore }: ResultsProps): ReactElement {
+  const disputed = useDisputed(profileId);
   const { open } = useRecordLinks();
   const words = searchWords(answer.text);
   const items = answer.groups.flatMap(({ records, more }) =>
@@ -81,6 +83,7 @@ const Results = memo(function Results({
           {isFirst && <SectionLabel>{kindLabel(record.kind, 'many')}</SectionLabel>}
           <Card flush>
             <SearchResult record={record} words={words} onPress={() => open(record)} />
+            {disputed.has(record.id) && <DisputeMark />}
           </Card>
           {leadsToMore && (
             <Button

@@ -25,13 +25,14 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactElement {
   const steps = useSetupSteps(profileId);
   const leave = useLeave();
   const isFinished = steps.length > 0 && steps.every(({ isDone }) => isDone);
+  const leaving = steps.some(({ isDone }) => isDone) ? 'later' : 'skip';
   return (
     <Screen
       header={<ProfileHeader profileId={profileId} title={t('binder.setup.title')} />}
       footer={
         <Button
           meaning={isFinished ? 'primary' : 'secondary'}
-          label={t(isFinished ? 'binder.setup.finish' : 'binder.setup.later')}
+          label={t(`binder.setup.${isFinished ? 'finish' : leaving}`)}
           onPress={leave}
         />
       }

@@ -31,7 +31,10 @@ export function Identity({ profile, today }: { profile: Entry<'profile'>; today:
               {name}
             </Text>
             <Text variant="title" weight="600">
-              {joinParts(t('emergency.born', { date: formatLongDate(dateOfBirth) }), formatAge(dateOfBirth, today))}
+              {joinParts(
+                t('emergency.born', { date: formatLongDate(dateOfBirth) }),
+                formatAge(dateOfBirth, today).replace(' ', '\u00a0'),
+              )}
             </Text>
           </Stack>
         </Inline>

@@ -1,6 +1,12 @@
 import { t } from '@care-binder/core/i18n';
 import { dosingOf } from '@care-binder/core/medications';
-import { medicationRemarks, medicationsByUse, reviewNote } from '@care-binder/core/summaries';
+import {
+  medicationRemarks,
+  medicationsByUse,
+  reviewNote,
+  scheduleRemarks,
+  type MedicationEntry,
+} from '@care-binder/core/summaries';
 import { Fragment, type ReactElement } from 'react';
 
 import { Text } from '@/components/Text';
@@ -20,16 +26,23 @@ export function Medications({ summary: { medications, profile }, ref }: SectionP
       {medicationsByUse(medications.entries).map(({ label, isRescue, entries }) => (
         <Fragment key={label}>
           <GroupHeading label={label} tone={isRescue ? 'emergency' : 'info'} />
-          {entries.map(({ id, data, cautions }) => (
-            <Line key={id} cautions={cautions}>
-              <Text variant="largeTitle">{data.name}</Text>
-              <Remarks remarks={[data.strength && t('emergency.medications.strength', { strength: data.strength })]} />
-              <Text variant="title">{t('emergency.medications.dose', { dosing: dosingOf(data) })}</Text>
-              <Remarks remarks={medicationRemarks(data)} />
-            </Line>
+          {entries.map((entry) => (
+            <MedicationLine key={entry.id} entry={entry} />
           ))}
         </Fragment>
       ))}
     </Panel>
+  );
+}
+
+function MedicationLine({ entry }: { entry: MedicationEntry }): ReactElement {
+  const { data, cautions } = entry;
+  return (
+    <Line cautions={cautions}>
+      <Text variant="largeTitle">{data.name}</Text>
+      <Remarks remarks={[data.strength && t('emergency.medications.strength', { strength: data.strength })]} />
+      <Text variant="title">{t('emergency.medications.dose', { dosing: dosingOf(data) })}</Text>
+      <Remarks remarks={[...scheduleRemarks(entry), ...medicationRemarks(data)]} />
+    </Line>
   );
 }

@@ -5,7 +5,6 @@ import { expect, test } from 'vitest';
 import { instantAt, shiftDate } from '../../dates';
 import { problemsOf, type Change } from '../../records';
 import {
-  cancelPlannedChange,
   changeDose,
   doubledEntries,
   givenOn,
@@ -15,7 +14,7 @@ import {
   openEntries,
   stopMedication,
   timingOf,
-  waitingOn,
+  withdrawEntry,
   type Medication,
 } from '..';
 
@@ -59,7 +58,7 @@ test('a medication is current from its start through its end date', () => {
   expect([0, 1, 2, 3].map((offset) => currentOn(day(offset), course).length)).toEqual([0, 1, 1, 0]);
   expect([0, 1, 3].map((offset) => timingOf(course[0]!.data, day(offset)))).toEqual([
     'Starts 7 Jan',
-    'Last day 8 Jan',
+    'This dose through 8 Jan',
     'Ended 8 Jan',
   ]);
 });
@@ -83,7 +82,7 @@ test('a taper is a row of later changes, and an earlier change calls off those a
 
 test('cancelling a planned change lets the dose before it carry on', () => {
   const taper = changed(changed([entry({})], '4 mg', day(3)), '3 mg', day(6));
-  const { changes, undo } = cancelPlannedChange(taper[1]!, waitingOn(taper[1]!, taper, today)!, taper);
+  const { changes, undo } = withdrawEntry(taper[1]!, taper, today);
   const without = apply(taper, changes);
   expect([3, 5, 6].flatMap((offset) => currentOn(day(offset), without))).toEqual(['5 mg', '5 mg', '3 mg']);
   expect(apply(without, undo)).toEqual(taper);
@@ -92,9 +91,47 @@ test('cancelling a planned change lets the dose before it carry on', () => {
 test('stopping calls off planned doses, and Past lists the medication once, at its last real dose', () => {
   const planned = changed(changed([entry({})], '7.5 mg', today), '10 mg', day(3));
   expect(doses(groupMedications(planned, today).past)).toEqual([]);
-  const stopped = apply(planned, stopMedication(planned, noonOf(today)).changes);
+  const stopped = apply(planned, stopMedication(planned[1]!, planned, noonOf(today)).changes);
   expect(currentOn(day(4), stopped)).toEqual([]);
   expect(doses(groupMedications(stopped, today).past)).toEqual(['7.5 mg']);
+});
+
+test.each([
+  ['today', today],
+  ['earlier, and planned before that', day(-2)],
+])('deleting a dose that began %s brings back the one before, up to the next change', (_, from) => {
+  const mistaken = changed([entry({})], '75 mg', from, from === today ? today : day(-5));
+  const history = changed(mistaken, '10 mg', day(3));
+  const { changes, undo } = withdrawEntry(history[1]!, history, today);
+  const without = apply(history, changes);
+  expect([0, 2, 3].map((offset) => currentOn(day(offset), without))).toEqual([['5 mg'], ['5 mg'], ['10 mg']]);
+  expect(apply(without, undo)).toEqual(history);
+});
+
+test('deleting a restart leaves the medication stopped', () => {
+  const history = changed([entry({ stoppedAt: noonOf(day(-9)) })], '7.5 mg', today);
+  expect(currentOn(today, apply(history, withdrawEntry(history[1]!, history, today).changes))).toEqual([]);
+});
+
+test('deleting an earlier dose keeps the rest in one history, and nothing in Past', () => {
+  const history = changed(changed([entry({})], '6 mg', day(-5), day(-5)), '7 mg', today);
+  const without = apply(history, withdrawEntry(history[1]!, history, today).changes);
+  expect([doses(without), currentOn(today, without)]).toEqual([['5 mg', '7 mg'], ['7 mg']]);
+  expect(groupMedications(without, today).past).toEqual([]);
+});
+
+test('when two devices each changed the dose, stopping or deleting one entry leaves the other and its plans', () => {
+  const first = [entry({})];
+  const onOne = changed(changed(first, '250 mg', today), '200 mg', day(3));
+  const history = [...onOne, ...changed(changed(first, '300 mg', today), '350 mg', day(4)).slice(1)];
+  const withDose = (dose: string) => history.find(({ data }) => data.dose === dose)!;
+  const openAfter = ({ changes }) => doses(openEntries(apply(history, changes), today));
+
+  expect(openAfter(stopMedication(withDose('300 mg'), history, noonOf(today)))).toEqual(['250 mg', '200 mg']);
+  expect(openAfter(stopMedication(withDose('250 mg'), history, noonOf(today)))).toEqual(['300 mg', '350 mg']);
+  expect(openAfter(stopMedication(withDose('350 mg'), history, noonOf(today)))).toEqual(['250 mg', '300 mg', '200 mg']);
+  const deleted = apply(history, withdrawEntry(withDose('300 mg'), history, today).changes);
+  expect(currentOn(today, deleted)).toEqual(['250 mg']);
 });
 
 test('two current entries are doubled by their name, or by continuing one entry', () => {

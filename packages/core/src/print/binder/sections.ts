@@ -4,7 +4,7 @@ import { withoutProfilePhoto } from '../../files';
 import { choiceLabel, describeFields, fieldLabel, formatMoment, joinParts, type CountryCode } from '../../format';
 import { t } from '../../i18n';
 import { coverageOf, plansByCoverage } from '../../insurance';
-import { medicationStatus } from '../../medications';
+import { groupMedications, medicationStatus, neverStarted, type Medication } from '../../medications';
 import type { AnyRecord, BinderRecord, Kind } from '../../records';
 import type { Snapshot } from '../../store';
 import { emergencySummary, entryOf, listingOf, reviewNote, type Entry, type Listing } from '../../summaries';
@@ -44,8 +44,6 @@ function profileDetails(profile: Entry<'profile'>, homeCountry: CountryCode): Ht
 /** What is worked out when a record is read, and so is not among its fields. */
 function layoutOf({ kind, data }: AnyRecord, { records, sections, now }: BinderContext): RecordLayout {
   switch (kind) {
-    case 'medication':
-      return { standing: t(`exporting.medications.${medicationStatus(data, calendarDateOf(now))}`) };
     case 'insurance': {
       const coverage = coverageOf(data, calendarDateOf(now));
       return coverage === 'current' ? {} : { standing: t(`exporting.coverage.${coverage}`) };
@@ -73,16 +71,25 @@ function recordsOnPaper(entries: readonly Entry<Kind>[], context: BinderContext)
 
 /** Current ones first, with the summary's flags, then those to come, then those no longer taken. */
 function medications(current: Listing<'medication'>, context: BinderContext): Html {
-  const { records, profile, now } = context;
+  const { records, profile, now, homeCountry } = context;
+  const today = calendarDateOf(now);
   const { entries } = listingOf('medication', records.medication, records.conflict.records);
   const others = (['later', 'past'] as const).flatMap((status) =>
-    entries.filter(({ data }) => medicationStatus(data, calendarDateOf(now)) === status),
+    entries.filter(({ data }) => medicationStatus(data, today) === status),
   );
+  const finished = new Set(groupMedications(entries, today).past.map(({ id }) => id));
+
+  function standingOf({ id, data }: Medication): string {
+    const status = medicationStatus(data, today);
+    if (neverStarted(data)) return t('medications.timing.neverStarted');
+    return t(`exporting.medications.${status === 'past' && !finished.has(id) ? 'earlier' : status}`);
+  }
+
   return listingSection(
     sectionLabel('medication'),
     current,
     current.entries.length > 0 && note(reviewNote(profile.data)),
-    recordsOnPaper([...current.entries, ...others], context),
+    [...current.entries, ...others].map((entry) => recordOnPaper(entry, homeCountry, { standing: standingOf(entry) })),
   );
 }
 

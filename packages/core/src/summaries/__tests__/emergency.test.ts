@@ -3,7 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { EMERGENCY_KINDS, type Kind, type RecordData } from '../../records';
-import { contactsByRole, emergencyGaps, emergencySummary, medicationsByUse, type EmergencyRecords } from '..';
+import {
+  contactsByRole,
+  emergencyGaps,
+  emergencySummary,
+  medicationsByUse,
+  scheduleRemarks,
+  type EmergencyRecords,
+} from '..';
 
 const TODAY = '2027-01-06';
 const CONFLICT = 'Changed on two devices, not yet reviewed';
@@ -81,6 +88,40 @@ describe('medications', () => {
     ]);
   });
 
+  it('name each planned dose, and only the end of the last as the last day', () => {
+    const now = medication('Prednisolone', { endDate: TODAY });
+    const next = medication('Prednisolone', {
+      dose: '4 mg',
+      startDate: '2027-01-07',
+      endDate: '2027-01-09',
+      replacesId: now.id,
+    });
+    const last = medication('Prednisolone', {
+      dose: '2 mL',
+      strength: '1 mg/mL',
+      startDate: '2027-01-10',
+      endDate: '2027-01-12',
+      replacesId: next.id,
+    });
+    const { medications } = summaryOf([
+      sam(),
+      last,
+      now,
+      next,
+      medication('Iron'),
+      medication('Zinc', { endDate: TODAY }),
+    ]);
+    expect(medications.entries.map(scheduleRemarks)).toEqual([
+      [
+        'This dose through 6 Jan 2027',
+        'From 7 Jan 2027: 4 mg · Daily · This dose through 9 Jan 2027',
+        'From 10 Jan 2027: 2 mL · Daily · Strength: 1 mg/mL · Last day 12 Jan 2027',
+      ],
+      [],
+      ['Last day 6 Jan 2027'],
+    ]);
+  });
+
   it('are both flagged when one is current twice', () => {
     const { medications } = summaryOf([sam(), medication('Clobazam'), medication('clobazam '), medication('Iron')]);
     expect(medications.entries.map(({ cautions }) => cautions.length)).toEqual([1, 1, 0]);
@@ -100,6 +141,22 @@ describe('an unreviewed conflict', () => {
     const kept = medication('Clobazam');
     const stopped = { ...kept, data: { ...kept.data, stoppedAt: `${TODAY}T08:00:00Z` } };
     expect(summaryOf([sam(), stopped, lost(kept)]).medications.warnings).toEqual([expect.stringContaining('Clobazam')]);
+  });
+
+  it('flags a dose that one device planned while the other stopped the medication', () => {
+    const planner = medication('Melatonin', { endDate: '2027-01-05' });
+    const stopped = { ...planner, data: { ...medication('Melatonin').data, stoppedAt: '2027-01-05T12:00:00Z' } };
+    const begun = medication('Melatonin', { dose: '9 mg', startDate: TODAY, replacesId: planner.id });
+    expect(summaryOf([sam(), stopped, begun, lost(planner)]).medications.entries).toMatchObject([
+      { id: begun.id, cautions: [CONFLICT] },
+    ]);
+  });
+
+  it('gives the severity and reaction of an allergy that lost to a delete', () => {
+    const penicillin = record('allergy', { substance: 'Penicillin', severity: 'severe', reaction: 'Anaphylaxis' });
+    expect(summaryOf([sam(), lost(penicillin)]).allergies.warnings).toEqual([
+      expect.stringContaining('Penicillin · Severe · Anaphylaxis'),
+    ]);
   });
 
   it('is passed over when neither side would be shown', () => {
