@@ -24,5 +24,7 @@ export function shiftDate(date: CalendarDate, days: number): CalendarDate {
 
 /** The one spelling of a moment that sorts as a string. */
 export function utcInstant(moment: Date | Instant): Instant {
-  return new Date(moment).toISOString();
+  // Most are spelled so already, and a first sync spells one for every record.
+  const isSpelledSo = typeof moment === 'string' && moment.length === 24 && moment.endsWith('Z');
+  return isSpelledSo ? moment : new Date(moment).toISOString();
 }
