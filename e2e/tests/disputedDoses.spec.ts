@@ -49,7 +49,7 @@ test('after two dose changes, both doses show until the wrong one is stopped, an
   await expect(screen.row('Melatonin')).toHaveText([/Listed twice/]);
   await screen.openRows('Melatonin', 'Melatonin 9');
   await screen.tap('Stop');
-  await expect(screen.text(/Stops: 9\smg.*\sStays current: 6\smg/)).toBeVisible();
+  await expect(screen.text(/Stops: 9\smg[^]*Now: 6\smg/)).toBeVisible();
   await screen.tap('Mark as stopped');
   await expect(screen.text('One entry for Melatonin stopped')).toBeVisible();
 

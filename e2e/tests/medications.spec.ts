@@ -46,7 +46,7 @@ test('a change from a later day waits for that day, and cancelling it lets the o
   await expect(binder.row('Baclofen')).toHaveText([/5\smg.*This dose through/, /2\.5\smg.*Starts/]);
 
   await binder.row('Baclofen').last().click();
-  await binder.tap('Cancel this change');
+  await binder.tap('Cancel this change', 'Delete this dose');
   await expect(binder.row('Baclofen')).toHaveCount(1);
   await expect(binder.row('Baclofen')).not.toContainText('This dose through');
 });
@@ -56,8 +56,8 @@ test('deleting a mistaken new dose asks, and makes the one before current again'
   await binder.tap('Change dose');
   await binder.form.save({ Dose: '75 mg' });
   await binder.tap('Delete');
-  await expect(binder.text(/makes 5\smg · Twice a day current again/)).toBeVisible();
-  await binder.tap('Delete and go back');
+  await expect(binder.text(/Now: 5\smg · Twice a day$/)).toBeVisible();
+  await binder.tap('Delete this dose');
   await expect(binder.row('Baclofen')).toHaveText([/^Baclofen5\smg · Twice a day\W*$/]);
 });
 
@@ -71,6 +71,24 @@ test('Emergency names a planned dose, and a review edits it without starting it 
   await expect(binder.text('This dose through 28 Feb 2091')).toBeVisible();
   await expect(binder.text(/^From 1 Mar 2091: 7\.5\smg/)).toBeVisible();
   await expect(binder.text(/^Dose: 5\smg/)).toBeVisible();
+});
+
+test('an edit of a taper shows the gap that it would open, and carries a corrected name on', async ({ binder }) => {
+  await binder.tap('Review list', 'Change dose of Baclofen');
+  await binder.form.save({ Dose: '2 mg', Starting: '1 March 2091' });
+  await binder.tap('Back');
+  await binder.openRows('Baclofen 5');
+  await binder.tap('Edit');
+  await binder.form.fill({ Name: 'Tizanidine' });
+  await binder.tap('Save', 'Correct them too');
+  await expect(binder.page.getByRole('heading', { name: 'Tizanidine' })).toBeVisible();
+
+  await binder.tap('Edit');
+  await binder.form.fill({ 'End date': '20 February 2091' });
+  await binder.tap('Save');
+  await expect(binder.text(/From 21 Feb 2091: nothing\sFrom 1 Mar 2091: 2\smg/)).toBeVisible();
+  await binder.tap('Save these dates', 'Back');
+  await expect(binder.row('Tizanidine')).toHaveText([/through 20 Feb 2091/, /Starts 1 Mar 2091/]);
 });
 
 test('a stopped medication moves to Past, and can be started again', async ({ binder }) => {

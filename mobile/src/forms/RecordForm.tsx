@@ -39,8 +39,8 @@ interface RecordFormProps<K extends Kind> extends KindFormProps<K> {
   complete?: (entered: Partial<RecordData<K>>) => Partial<RecordData<K>>;
   /** Rules that only this form has. */
   check?: (entered: Partial<RecordData<K>>) => Problems | undefined;
-  /** Other changes to write in the same transaction. */
-  alongside?: (data: RecordData<K>, id: string) => Change[];
+  /** Other changes to write in the same transaction. False keeps the form open and writes nothing. */
+  alongside?: (data: RecordData<K>, id: string) => Change[] | Promise<Change[] | false>;
   afterSave?: (id: string) => void;
   /** What "Save and add another" carries over from the record just saved. False leaves the button out. */
   carryOver?: ((saved: RecordData<K>) => Partial<RecordData<K>>) | false;
@@ -107,14 +107,16 @@ function OneRecordForm<K extends Kind>(
     })),
   });
 
-  function write(values: FormValues): Promise<boolean> {
-    const data = dataOf(values);
-    if (record && Object.keys(changedFields(defaultValues, values)).length === 0)
-      return save(alongside?.(record.data, id) ?? []);
+  async function write(values: FormValues): Promise<boolean> {
+    const isUnchanged = record && Object.keys(changedFields(defaultValues, values)).length === 0;
+    const data = isUnchanged ? record.data : dataOf(values);
+    const others = (await alongside?.(data, id)) ?? [];
+    if (!others) return false;
+    if (isUnchanged) return save(others);
     const change = record
       ? update(record, changedFields(toData(defaultValues), data) as Partial<RecordData<K>>)
       : create(kind, id, profileId, data);
-    return save([change, ...(alongside?.(data, id) ?? [])]);
+    return save([change, ...others]);
   }
 
   return (

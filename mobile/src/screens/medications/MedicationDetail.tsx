@@ -1,10 +1,11 @@
 import { t } from '@care-binder/core/i18n';
 import {
   dosingOf,
+  historyInDispute,
   isCurrent,
   medicationStatus,
   openEntries,
-  rivalsOf,
+  overlappingEntries,
   timingOf,
   waitingOn,
   type Medication,
@@ -34,12 +35,16 @@ export function MedicationDetail({ record }: { record: Medication }): ReactEleme
   const current = history?.find((entry) => isCurrent(entry, today));
   const isFinished = history && openEntries(history, today).length === 0;
   const isPlannedChange = !!history && !!waitingOn(record, history, today);
-  const hasRival = status === 'current' && rivalsOf(record, history ?? [], today).length > 0;
+  const overlaps = overlappingEntries(history ?? [], today).some((entry) => entry.id === id);
   const changeDose = (): void => navigation.navigate('ChangeDose', { profileId, id });
 
   return (
-    <RecordDetail record={record} linked={history} onDelete={() => withdraw(record)}>
-      {hasRival && <Notice text={t('medications.doubled')} />}
+    <RecordDetail
+      record={record}
+      concerns={(conflict) => historyInDispute(conflict, history ?? [record]).length > 0}
+      onDelete={() => withdraw(record)}
+    >
+      {overlaps && <Notice text={t('medications.doubled')} />}
       {status === 'past' && current && (
         <Notice text={t('medications.history.superseded', { dosing: dosingOf(current.data) })} />
       )}

@@ -1,7 +1,7 @@
-import { shiftDate } from '@care-binder/core/dates';
+import { formatDate } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import { medicationStatus, waitingOn } from '@care-binder/core/medications';
-import { update, type Change, type Problems, type RecordData } from '@care-binder/core/records';
+import type { Problems, RecordData } from '@care-binder/core/records';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -11,6 +11,7 @@ import { fieldsOf } from '@/forms/RecordField';
 import { RecordForm, type KindFormProps } from '@/forms/RecordForm';
 import { useToday } from '@/stores/clock';
 
+import { askAboutEdit } from './askAboutEdit';
 import { useHistory } from './useHistory';
 
 const Field = fieldsOf('medication');
@@ -33,29 +34,28 @@ export function DosingFields({ focusOnDose = false }: { focusOnDose?: boolean })
   );
 }
 
-function stoppedInFuture({ stoppedAt }: Partial<RecordData<'medication'>>): Problems | undefined {
-  return stoppedAt && new Date(stoppedAt) > new Date() ? { stoppedAt: t('records.problems.future') } : undefined;
-}
-
 export function MedicationForm(props: KindFormProps<'medication'>): ReactElement {
   const { profileId, record, preset } = props;
   const navigation = useNavigation();
   const today = useToday();
   const history = useHistory(profileId, record?.id) ?? [];
 
-  /** Moving a planned change moves the end of the dose before it, so that no gap or overlap opens. */
-  function moveHandover({ startDate }: RecordData<'medication'>): Change[] {
-    const before = record && waitingOn(record, history, today);
-    return before && startDate ? [update(before, { endDate: shiftDate(startDate, -1) })] : [];
+  function checkDates({ startDate, stoppedAt }: Partial<RecordData<'medication'>>): Problems {
+    const earliest = record && waitingOn(record, history, today)?.data.startDate;
+    const isTooEarly = earliest && startDate && startDate <= earliest;
+    return {
+      ...(isTooEarly && { startDate: t('medications.form.afterPrevious', { date: formatDate(earliest) }) }),
+      ...(stoppedAt && new Date(stoppedAt) > new Date() && { stoppedAt: t('records.problems.future') }),
+    };
   }
 
   return (
-    <RecordForm
+    <RecordForm<'medication'>
       {...props}
       preset={{ use: 'daily', ...preset }}
       deletable={false}
-      check={stoppedInFuture}
-      alongside={moveHandover}
+      check={checkDates}
+      alongside={record && ((edited) => askAboutEdit(record, edited, history, today))}
     >
       {record && medicationStatus(record.data, today) === 'current' && (
         <Notice tone="info" text={t('medications.form.correcting')}>

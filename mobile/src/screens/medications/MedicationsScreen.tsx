@@ -1,9 +1,9 @@
 import { formatDate } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
 import {
-  doubledEntries,
   groupMedications,
   isCurrent,
+  listedTwice,
   MEDICATION_GROUPS,
   openEntries,
 } from '@care-binder/core/medications';
@@ -28,7 +28,7 @@ export function MedicationsScreen({ profileId }: ProfileProps): ReactElement {
   const { open } = useRecordLinks();
   const all = useRecords(profileId, 'medication').data?.records ?? [];
   const current = all.filter((medication) => isCurrent(medication, today));
-  const doubled = doubledEntries(current);
+  const doubled = listedTwice(all, today);
   const none = useNoneConfirmation(profileId, 'medication');
   return (
     <RecordSection

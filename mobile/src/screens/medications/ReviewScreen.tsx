@@ -1,6 +1,6 @@
 import { kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
-import { doubledEntries, isCurrent, openEntries, type Medication } from '@care-binder/core/medications';
+import { listedTwice, openEntries, type Medication } from '@care-binder/core/medications';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -30,8 +30,9 @@ export function ReviewScreen({ route }: ScreenProps<'ReviewMedications'>): React
   const leave = useLeave();
   const disputed = useDisputed(profileId);
   const query = useRecords(profileId, 'medication');
-  const medications = openEntries(query.data?.records ?? [], today);
-  const doubled = doubledEntries(medications.filter((medication) => isCurrent(medication, today)));
+  const all = query.data?.records ?? [];
+  const medications = openEntries(all, today);
+  const doubled = listedTwice(all, today);
 
   // A check is of one version, so an entry that changes during the review has to be checked again.
   const [checkedVersions, setCheckedVersions] = useState<Record<string, string | undefined>>({});

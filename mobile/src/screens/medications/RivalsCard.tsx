@@ -1,5 +1,5 @@
 import { t } from '@care-binder/core/i18n';
-import { withRivals } from '@care-binder/core/medications';
+import { eventfulHistories, overlappingEntries } from '@care-binder/core/medications';
 import type { ReactElement } from 'react';
 
 import { Group } from '@/components/Card';
@@ -10,11 +10,13 @@ import { useRecordLinks } from '@/hooks/useRecordLinks';
 import type { ProfileProps } from '@/navigation/area';
 import { useToday } from '@/stores/clock';
 
-/** Medications left with two current doses. They need attention even once their conflict is settled. */
+/** Medications left with two doses for one day. They need attention even once their conflict is settled. */
 export function RivalsCard({ profileId }: ProfileProps): ReactElement {
   const { list } = useRecordLinks();
   const all = useKeyFacts(profileId).data?.medication.records ?? [];
-  const names = new Set(withRivals(all, useToday()).map(({ data }) => data.name));
+  const today = useToday();
+  const overlapping = eventfulHistories(all, today).flatMap((history) => overlappingEntries(history, today));
+  const names = new Set(overlapping.map(({ data }) => data.name));
   return (
     <Group>
       {[...names].map((name) => (

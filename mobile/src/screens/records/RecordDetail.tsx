@@ -1,6 +1,6 @@
 import { describeFields, kindLabel } from '@care-binder/core/format';
 import { t } from '@care-binder/core/i18n';
-import { titleOf, type BinderRecord } from '@care-binder/core/records';
+import { titleOf, type BinderRecord, type RecordData } from '@care-binder/core/records';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -20,8 +20,8 @@ import { ProfileHeader } from './ProfileHeader';
 
 interface RecordDetailProps {
   record: BinderRecord;
-  /** The records whose conflicts concern this one, if not itself alone. */
-  linked?: readonly BinderRecord[];
+  /** Which conflicts to show, if not only the record's own. */
+  concerns?: (conflict: RecordData<'conflict'>) => boolean;
   /** In the place of the plain delete. */
   onDelete?: () => unknown;
   /** In the place of the card that lists every field. */
@@ -31,7 +31,7 @@ interface RecordDetailProps {
 /** The frame of a record's page: Edit above, Delete below. */
 export function RecordDetail({
   record,
-  linked = [record],
+  concerns = ({ recordId }) => recordId === record.id,
   onDelete = () => deleteWithUndo(record),
   children,
 }: RecordDetailProps): ReactElement {
@@ -48,7 +48,7 @@ export function RecordDetail({
       }
     >
       {query.isError && <ReadState query={query} />}
-      <OpenConflicts profileId={record.profileId} about={({ recordId }) => linked.some(({ id }) => id === recordId)} />
+      <OpenConflicts profileId={record.profileId} about={concerns} />
       {children ?? <RecordCard record={record} />}
       <Button meaning="destructive" icon="trash-2" label={t('common.delete')} onPress={onDelete} />
     </Screen>

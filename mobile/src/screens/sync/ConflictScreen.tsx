@@ -42,7 +42,7 @@ function Decision({ conflict }: { conflict: BinderRecord<'conflict'> }): ReactEl
       </Text>
       <Text>{t('sync.conflict.intro')}</Text>
       <Versions sides={sides}>
-        {conflict.data.recordKind === 'medication' && <LinkedEntries conflict={conflict} />}
+        <LinkedEntries conflict={conflict} />
         {restore && (
           <Button
             meaning="secondary"

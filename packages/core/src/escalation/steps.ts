@@ -56,6 +56,7 @@ export function moveSituation(situations: readonly Situation[], index: number, b
 export function stepsLeftBehind(step: Step, name: string | undefined, all: readonly Step[]): Step[] {
   const inSituation = (situation = ''): Step[] =>
     all.filter(({ data }) => fold(data.situation ?? '') === fold(situation));
-  if (!name || !step.data.situation || inSituation(name).length > 0) return [];
-  return inSituation(step.data.situation).filter(({ id }) => id !== step.id);
+  const before = step.data.situation;
+  if (!name || !before || name === before || (fold(name) !== fold(before) && inSituation(name).length > 0)) return [];
+  return inSituation(before).filter(({ id }) => id !== step.id);
 }

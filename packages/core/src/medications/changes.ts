@@ -1,7 +1,7 @@
 import { calendarDateOf, shiftDate, type CalendarDate, type Instant } from '../dates';
-import { create, remove, replace, revert, update, type Change, type RecordData } from '../records';
+import { create, remove, revert, update, type Change, type RecordData } from '../records';
 import { openEntries, rivalsOf } from './history';
-import { isCurrent, lastDayOf, medicationStatus, type Medication } from './status';
+import { medicationStatus, type Medication } from './status';
 
 /** Changes, with the changes that take them back. */
 export interface Undoable {
@@ -9,7 +9,7 @@ export interface Undoable {
   undo: Change[];
 }
 
-function amend(
+export function amend(
   entries: readonly Medication[],
   fieldsFor: (entry: Medication) => Partial<RecordData<'medication'>>,
 ): Undoable {
@@ -45,7 +45,7 @@ export function changeDose(
   const { changes, undo } = amend(running, (entry) =>
     from <= today || overtaken.includes(entry) ? { stoppedAt: now } : { endDate: shiftDate(from, -1) },
   );
-  const replaced = running.findLast((entry) => !overtaken.includes(entry)) ?? history.at(-1);
+  const displaced = running.findLast((entry) => !overtaken.includes(entry));
   return {
     changes: [
       ...changes,
@@ -53,7 +53,8 @@ export function changeDose(
         ...next.data,
         startDate: from,
         stoppedAt: undefined,
-        replacesId: replaced?.id,
+        replacesId: (displaced ?? history.at(-1))?.id,
+        formerEnd: displaced ? (running.at(-1)!.data.endDate ?? 'never') : 'already',
       }),
     ],
     undo: [remove(next), ...undo],
@@ -66,36 +67,7 @@ export function waitingOn(
   history: readonly Medication[],
   today: CalendarDate,
 ): Medication | undefined {
-  const { startDate } = planned.data;
-  if (!startDate || medicationStatus(planned.data, today) !== 'later') return undefined;
+  const { startDate, formerEnd } = planned.data;
+  if (!startDate || formerEnd === 'already' || medicationStatus(planned.data, today) !== 'later') return undefined;
   return openEntries(history, today).find(({ data }) => data.endDate === shiftDate(startDate, -1));
-}
-
-/** The entry that ended, or will end, only to make way for this open one. */
-export function displacedBy(
-  entry: Medication,
-  history: readonly Medication[],
-  today: CalendarDate,
-): Medication | undefined {
-  if (!isCurrent(entry, today)) return waitingOn(entry, history, today);
-  const { startDate, replacesId } = entry.data;
-  const before = history.find(({ id }) => id === replacesId);
-  if (!before || !startDate || rivalsOf(entry, history, today).length > 0) return undefined;
-  const handover = before.data.stoppedAt ? startDate : shiftDate(startDate, -1);
-  return lastDayOf(before.data) === handover ? before : undefined;
-}
-
-/** Deletes an entry and closes the gap in the history. The dose that it displaced carries on, instead of ending unnoticed. */
-export function withdrawEntry(entry: Medication, history: readonly Medication[], today: CalendarDate): Undoable {
-  const displaced = displacedBy(entry, history, today);
-  const resumed = amend(displaced ? [displaced] : [], () => ({ endDate: entry.data.endDate, stoppedAt: undefined }));
-  const replacesId = displaced?.id ?? entry.data.replacesId;
-  const relinked = amend(
-    history.filter(({ data }) => replacesId && data.replacesId === entry.id),
-    () => ({ replacesId }),
-  );
-  return {
-    changes: [remove(entry), ...resumed.changes, ...relinked.changes],
-    undo: [replace(entry), ...resumed.undo, ...relinked.undo],
-  };
 }

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates';
+import type { RecordData } from '../records';
 import { doubledEntries, isCurrent, lastDayOf, medicationStatus, type Medication } from './status';
 
 /** Every entry that dose changes link to this one, oldest first. */
@@ -35,8 +36,39 @@ export function rivalsOf(entry: Medication, history: readonly Medication[], toda
   return openEntries([...rivals], today);
 }
 
-/** Current entries that have a rival. Those that only share a name may be a morning and an evening dose. */
-export function withRivals(all: readonly Medication[], today: CalendarDate): Medication[] {
+/** The histories that hold more than one open entry, or a planned one. */
+export function eventfulHistories(all: readonly Medication[], today: CalendarDate): Medication[][] {
   const doubled = doubledEntries(all.filter((entry) => isCurrent(entry, today)));
-  return all.filter((entry) => doubled.has(entry.id) && rivalsOf(entry, historyOf(entry, all), today).length > 0);
+  const histories: Medication[][] = [];
+  for (const entry of openEntries(all, today)) {
+    const isEventful = doubled.has(entry.id) || !isCurrent(entry, today);
+    if (isEventful && !histories.some((history) => history.includes(entry))) histories.push(historyOf(entry, all));
+  }
+  return histories;
+}
+
+/** Open entries of one history that share a day. Entries that share only a name may be a morning and an evening dose. */
+export function overlappingEntries(history: readonly Medication[], today: CalendarDate): Medication[] {
+  const open = openEntries(history, today);
+  const crowds = open.map(({ data: { startDate = '' } }) => givenOn(startDate > today ? startDate : today, open));
+  return [...new Set(crowds.filter((crowd) => crowd.length > 1).flat())];
+}
+
+/** The ids of the entries to mark as listed twice, today or on a later day. */
+export function listedTwice(all: readonly Medication[], today: CalendarDate): Set<string> {
+  const overlapping = eventfulHistories(all, today).flatMap((history) => overlappingEntries(history, today));
+  return new Set([
+    ...doubledEntries(all.filter((entry) => isCurrent(entry, today))),
+    ...overlapping.map(({ id }) => id),
+  ]);
+}
+
+/** The history that a conflict is about, also when the binder's version of the entry is a delete. */
+export function historyInDispute(
+  { recordId, recordKind, lostData }: RecordData<'conflict'>,
+  all: readonly Medication[],
+): Medication[] {
+  if (recordKind !== 'medication') return [];
+  const deleted = { id: recordId, data: { replacesId: lostData.replacesId } } as Medication;
+  return historyOf(all.find(({ id }) => id === recordId) ?? deleted, all).filter((entry) => entry !== deleted);
 }

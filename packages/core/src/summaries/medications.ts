@@ -4,8 +4,12 @@ import { t } from '../i18n';
 import {
   dosingWithStrength,
   doubledEntries,
-  historyOf,
+  eventfulHistories,
+  historyInDispute,
+  isCurrent,
   medicationStatus,
+  openEntries,
+  overlappingEntries,
   periodOf,
   rivalsOf,
   type Medication,
@@ -26,11 +30,17 @@ type Records = Snapshot<'medication' | 'conflict'>;
 
 /** A dose change edits one entry and adds another, so a conflict on any entry puts its whole history in doubt. */
 export function disputedIds({ medication, conflict }: Records): Set<string> {
-  const named = new Set(conflict.records.map(({ data }) => data.recordId));
-  const linked = medication.records
-    .filter(({ id }) => named.has(id))
-    .flatMap((each) => historyOf(each, medication.records));
-  return new Set([...named, ...linked.map(({ id }) => id)]);
+  const linked = conflict.records.flatMap(({ data }) => historyInDispute(data, medication.records));
+  return new Set([...conflict.records.map(({ data }) => data.recordId), ...linked.map(({ id }) => id)]);
+}
+
+/** A gap between two doses must not look like the end of the medication. */
+function pauseWarnings(history: readonly Medication[], today: CalendarDate): string[] {
+  const { name, startDate } = openEntries(history, today)[0]!.data;
+  const isPaused =
+    history.some(({ data }) => medicationStatus(data, today) === 'past') &&
+    !history.some((entry) => isCurrent(entry, today));
+  return isPaused ? [t('emergency.cautions.paused', { name, date: formatDate(startDate!) })] : [];
 }
 
 export function medicationListing(
@@ -46,19 +56,24 @@ export function medicationListing(
   });
   const all = records.medication.records;
   const isPlanned = ({ data }: Medication): boolean => medicationStatus(data, today) === 'later';
-  const historiesWithPlans = all.filter(isPlanned).map((planned) => historyOf(planned, all));
+  const histories = eventfulHistories(all, today);
   const [disputed, doubled] = [disputedIds(records), doubledEntries(listing.entries)];
 
   const entries = listing.entries.map((entry) => {
-    const history = historiesWithPlans.find((each) => each.some(({ id }) => id === entry.id)) ?? [];
+    const history = histories.find((each) => each.some(({ id }) => id === entry.id)) ?? [];
     const rivals = rivalsOf(entry, history, today);
     const cautions = [
       ...(disputed.has(entry.id) ? [t('emergency.cautions.conflict')] : []),
       ...(doubled.has(entry.id) ? [joinParts(t('emergency.cautions.doubled'), periodOf(entry.data))] : []),
+      ...(overlappingEntries(history, today).some(isPlanned) ? [t('emergency.cautions.plannedTwice')] : []),
     ];
     return { ...entry, cautions, planned: history.filter((each) => isPlanned(each) && !rivals.includes(each)) };
   });
-  return { ...listing, entries };
+  return {
+    ...listing,
+    entries,
+    warnings: [...listing.warnings, ...histories.flatMap((each) => pauseWarnings(each, today))],
+  };
 }
 
 /** A dose's last day must not read as the medication's, above all on paper that is kept for weeks. */

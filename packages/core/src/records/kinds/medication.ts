@@ -1,6 +1,8 @@
+import * as z from 'zod/mini';
+
 import { fold } from '../../text';
 import { defineKind, endNotBeforeStart } from '../defineKind';
-import { choice, date, instant, link, optional, optionalText, text } from '../fields';
+import { choice, date, instant, internal, link, optional, optionalText, text } from '../fields';
 
 const MEDICATION_USES = ['daily', 'asNeeded', 'rescue'] as const;
 
@@ -19,10 +21,12 @@ export const medication = defineKind(
     prescriber: optionalText('line'),
     notes: optionalText('paragraph'),
     replacesId: link,
+    /** When the medication was to end before this entry was added, for deleting the entry to go back to. */
+    formerEnd: optional(internal(z.union([z.enum(['already', 'never']), date.schema]))),
   },
   {
     title: ({ name }) => name,
-    sortKey: ({ name }) => fold(name),
+    sortKey: ({ name, startDate = '' }) => `${fold(name)} ${startDate}`,
     check: ({ startDate, endDate }) => endNotBeforeStart('endDate', startDate, endDate),
   },
 );

@@ -122,6 +122,24 @@ describe('medications', () => {
     ]);
   });
 
+  it('are named when they have no dose today, between an earlier and a later one', () => {
+    const ended = medication('Baclofen', { endDate: '2027-01-05' });
+    const next = medication('Baclofen', { startDate: '2027-01-09', replacesId: ended.id });
+    expect(summaryOf([sam({ noMedications: true }), ended, next]).medications).toMatchObject({
+      warnings: ['Baclofen has no dose listed for today. It is listed again from 9 Jan 2027.'],
+    });
+  });
+
+  it('are flagged when two doses are planned for one day', () => {
+    const now = medication('Melatonin', { endDate: TODAY });
+    const plans = ['6 mg', '9 mg'].map((dose) =>
+      medication('Melatonin', { dose, startDate: '2027-01-07', replacesId: now.id }),
+    );
+    expect(summaryOf([sam(), now, ...plans]).medications.entries).toMatchObject([
+      { cautions: [expect.stringContaining('More than one dose is planned')] },
+    ]);
+  });
+
   it('are both flagged when one is current twice', () => {
     const { medications } = summaryOf([sam(), medication('Clobazam'), medication('clobazam '), medication('Iron')]);
     expect(medications.entries.map(({ cautions }) => cautions.length)).toEqual([1, 1, 0]);
@@ -150,6 +168,14 @@ describe('an unreviewed conflict', () => {
     expect(summaryOf([sam(), stopped, begun, lost(planner)]).medications.entries).toMatchObject([
       { id: begun.id, cautions: [CONFLICT] },
     ]);
+  });
+
+  it('flags the doses before and after an entry that one device deleted', () => {
+    const before = medication('Melatonin');
+    const deleted = medication('Melatonin', { replacesId: before.id, stoppedAt: `${TODAY}T08:00:00Z` });
+    const after = medication('Circadin', { replacesId: deleted.id });
+    const { entries } = summaryOf([sam(), before, after, lost(deleted)]).medications;
+    expect(entries.map(({ cautions }) => cautions)).toEqual([[CONFLICT], [CONFLICT]]);
   });
 
   it('gives the severity and reaction of an allergy that lost to a delete', () => {
